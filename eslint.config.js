@@ -1,0 +1,42 @@
+const reactNativeConfig = require("@react-native/eslint-config/flat");
+const simpleImportSort = require("eslint-plugin-simple-import-sort");
+
+const importBoundaries = require("./scripts/eslint/importBoundaries");
+
+const LOCAL_DATE_METHOD =
+  "/^((get|set)(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|toLocale(Date|Time)?String|to(Date|Time)String)$/";
+const STALE_ZONE_MESSAGE =
+  "Hermes caches the time zone. Use timeZone.getUtcOffsetMs through src/core/time.";
+
+module.exports = [
+  { ignores: ["android", "ios", "build", "coverage", "vendor"] },
+  ...reactNativeConfig,
+  {
+    plugins: { "simple-import-sort": simpleImportSort },
+    rules: {
+      "simple-import-sort/imports": "error",
+      "simple-import-sort/exports": "error",
+      curly: "error",
+      "no-empty": "error",
+      "no-void": ["error", { allowAsStatement: true }],
+    },
+  },
+  {
+    files: ["src/**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "no-console": "error",
+      "react-native/no-color-literals": "error",
+      "no-restricted-syntax": [
+        "error",
+        ...[
+          `MemberExpression[property.name=${LOCAL_DATE_METHOD}]`,
+          "MemberExpression[object.name='Intl'][property.name='DateTimeFormat']",
+          "NewExpression[callee.name='Date'][arguments.length>1]",
+        ].map((selector) => ({ selector, message: STALE_ZONE_MESSAGE })),
+      ],
+    },
+  },
+  ...importBoundaries,
+];

@@ -1,0 +1,18 @@
+module.exports = {
+  preset: "@react-native/jest-preset",
+  resolver: "react-native-reanimated/jest/resolver.js",
+  roots: ["<rootDir>/__tests__", "<rootDir>/src"],
+  testMatch: ["**/*.test.{ts,tsx}"],
+  setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+  setupFilesAfterEnv: ["<rootDir>/test/setupJest.ts"],
+  transform: {
+    "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js",
+  },
+  transformIgnorePatterns: [
+    "node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@notifee|uuid)/)",
+  ],
+  // The first whole-app test transforms React Native on a cold cache.
+  testTimeout: 180_000,
+  collectCoverageFrom: ["src/**/*.{ts,tsx}", "!src/**/*.d.ts"],
+  coverageReporters: ["text-summary", "lcov"],
+};
