@@ -1,0 +1,25 @@
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+  useTheme,
+} from "react-native-paper";
+
+import { darkColors, lightColors } from "./colors";
+import { fonts } from "./fonts";
+
+export interface AppTheme extends MD3Theme {
+  colors: typeof lightColors;
+}
+
+/** Paper multiplies this value to get each component's corner radius. */
+const ROUNDNESS = 3;
+
+export const appThemes: Record<"light" | "dark", AppTheme> = {
+  light: { ...MD3LightTheme, roundness: ROUNDNESS, fonts, colors: lightColors },
+  dark: { ...MD3DarkTheme, roundness: ROUNDNESS, fonts, colors: darkColors },
+};
+
+export function useAppTheme(): AppTheme {
+  return useTheme<AppTheme>();
+}
