@@ -1,0 +1,5 @@
+export interface CrashReporter {
+  /** Never throws. Nothing is sent before the first `setEnabled(true)`. */
+  record(error: unknown): void;
+  setEnabled(isEnabled: boolean): void;
+}
