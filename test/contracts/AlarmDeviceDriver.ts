@@ -1,0 +1,115 @@
+import { FakeTimeZone } from "../../dev/fakes/FakeTimeZone";
+import type {
+  AlarmSound,
+  InstantEntry,
+  LocalTimeEntry,
+  SystemAlarms,
+} from "../../src/core/platform/systemAlarms";
+import type { AlarmDevice, AlarmDeviceOptions } from "./AlarmDevice";
+
+/** A Monday, when Europe/London is on UTC. */
+const START_TIME = "2027-01-11T06:00:00Z";
+
+const ENTRY_DEFAULTS = {
+  name: "Work",
+  ringtoneFile: "tone_lark.wav",
+  vibrationEnabled: true,
+  gradualVolumeEnabled: false,
+};
+
+/** Returns a daily 07:00 entry that is active from the driver's start time. */
+export function buildLocalTimeEntry(
+  overrides: Partial<LocalTimeEntry> = {},
+): LocalTimeEntry {
+  return {
+    ...ENTRY_DEFAULTS,
+    kind: "localTime",
+    alarmId: "alarm-a",
+    hour: 7,
+    minute: 0,
+    repeatDays: [0, 1, 2, 3, 4, 5, 6],
+    activeFromMs: Date.parse(START_TIME),
+    skippedEpochDay: null,
+    ...overrides,
+  };
+}
+
+export function buildInstantEntry(fireAtMs: number): InstantEntry {
+  return { ...ENTRY_DEFAULTS, kind: "instant", alarmId: "one-off", fireAtMs };
+}
+
+/** Runs an `AlarmDevice` on Jest's fake timers, from Monday 06:00 in London, with the app open. */
+export class AlarmDeviceDriver<Device extends AlarmDevice = AlarmDevice> {
+  readonly timeZone = new FakeTimeZone("Europe/London");
+  readonly reportedErrors: unknown[] = [];
+  readonly device: Device;
+  systemAlarms: SystemAlarms;
+  alarmSound: AlarmSound;
+  beforeNativeCall?: (methodName: string) => void;
+
+  constructor(createDevice: (options: AlarmDeviceOptions) => Device) {
+    jest.useFakeTimers({ now: Date.parse(START_TIME) });
+    this.device = createDevice({
+      clock: { getNowMs: () => Date.now(), uses24HourClock: () => true },
+      timeZone: this.timeZone,
+      reportError: (error) => this.reportedErrors.push(error),
+      beforeNativeCall: (methodName) => this.beforeNativeCall?.(methodName),
+    });
+    this.launchApp();
+  }
+
+  launchApp() {
+    const { systemAlarms, alarmSound } = this.device.launchApp();
+    this.systemAlarms = systemAlarms;
+    this.alarmSound = alarmSound;
+  }
+
+  async advanceBy(durationMs: number) {
+    const endMs = Date.now() + durationMs;
+    do {
+      // Short steps let a JavaScript timer move a system alarm before it is delivered.
+      const maxStepEndMs =
+        endMs - Date.now() <= 120_000 ? Date.now() + 1000 : endMs;
+      const stepEndMs = Math.min(
+        this.device.getNextWakeMs() ?? endMs,
+        maxStepEndMs,
+        endMs,
+      );
+      await jest.advanceTimersByTimeAsync(Math.max(0, stepEndMs - Date.now()));
+      this.device.deliverDueAlarms();
+      await jest.advanceTimersByTimeAsync(0);
+    } while (Date.now() < endMs);
+  }
+
+  async advanceTo(isoTime: string) {
+    await this.advanceBy(Date.parse(isoTime) - Date.now());
+  }
+
+  setClock(isoTime: string) {
+    jest.setSystemTime(Date.parse(isoTime));
+    this.device.notifyTimeChange();
+  }
+
+  setZone(zoneName: string) {
+    this.timeZone.setZone(zoneName);
+    this.device.notifyTimeChange();
+  }
+
+  async listOpenOccurrences() {
+    const occurrences = await this.systemAlarms.listOccurrences();
+    return occurrences.filter(({ dismissedAtMs }) => dismissedAtMs === null);
+  }
+
+  /** Schedules `entries` and advances to Monday 07:00. */
+  async startRinging(entries = [buildLocalTimeEntry()]) {
+    await this.systemAlarms.replaceSchedule(entries);
+    await this.advanceTo("2027-01-11T07:00:00Z");
+    await this.systemAlarms.listOccurrences();
+    await this.alarmSound.play(entries[0].ringtoneFile);
+  }
+
+  async dismissFirstOccurrence() {
+    const [{ occurrenceId }] = await this.listOpenOccurrences();
+    await this.systemAlarms.dismissOccurrence(occurrenceId);
+  }
+}
