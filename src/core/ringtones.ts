@@ -1,25 +1,30 @@
 import { DEFAULT_RINGTONE_ID, type Ringtone } from "../models/Ringtone";
 import ringtoneTitles from "./i18n/locales/en/ringtones.json";
 
-function createRingtone(
-  id: keyof typeof ringtoneTitles,
-  durationSec: number,
-): Ringtone {
-  return { id, title: ringtoneTitles[id], file: `tone_${id}.wav`, durationSec };
+/** iOS alarm sounds must be under 30 s. After a change, run `npm run generate:ringtones`. */
+export const RINGTONE_DURATION_SEC = 27;
+
+function createRingtone(id: keyof typeof ringtoneTitles): Ringtone {
+  return {
+    id,
+    title: ringtoneTitles[id],
+    file: `tone_${id}.wav`,
+    durationSec: RINGTONE_DURATION_SEC,
+  };
 }
 
-const DEFAULT_RINGTONE = createRingtone(DEFAULT_RINGTONE_ID, 28);
+const DEFAULT_RINGTONE = createRingtone(DEFAULT_RINGTONE_ID);
 
 /** The bundled tones, from gentle to harsh. */
 export const RINGTONES: readonly Ringtone[] = [
-  createRingtone("dew", 28),
-  createRingtone("meadow", 28),
+  createRingtone("dew"),
+  createRingtone("meadow"),
   DEFAULT_RINGTONE,
-  createRingtone("belfry", 28),
-  createRingtone("arcade", 28),
-  createRingtone("bedside", 28),
-  createRingtone("clatter", 28),
-  createRingtone("klaxon", 28),
+  createRingtone("belfry"),
+  createRingtone("arcade"),
+  createRingtone("bedside"),
+  createRingtone("clatter"),
+  createRingtone("klaxon"),
 ];
 
 /** Returns the default tone for an unknown `ringtoneId`. */
