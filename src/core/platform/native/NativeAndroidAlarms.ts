@@ -4,14 +4,25 @@ import {
   TurboModuleRegistry,
 } from "react-native";
 
-// Codegen resolves no import, so imported types appear only as promise results.
-import type {
-  DeliveryCheck,
-  FiredOccurrence,
-  MuteReason,
-  Occurrence,
-  PermissionStatus,
-} from "../systemAlarms";
+// Codegen resolves no import, so these two types repeat those of ../systemAlarms.
+type FiredOccurrence = {
+  occurrenceId: string;
+  alarmId: string;
+  fireAtMs: number;
+  stopTimestampsMs: readonly number[];
+  dismissedAtMs: number | null;
+};
+
+type DeliveryCheck = {
+  condition:
+    | "alarmPermission"
+    | "notificationPermission"
+    | "fullScreenAccess"
+    | "alarmVolume"
+    | "doNotDisturb"
+    | "backgroundRestriction";
+  status: "ok" | "problem" | "unknown";
+};
 
 export type RingOptions = {
   name: string;
@@ -32,7 +43,12 @@ export type NativeScheduleEntry = {
   ringOptions: RingOptions;
 };
 
-export type NamedOccurrence = Occurrence & { name: string };
+export type NamedOccurrence = {
+  occurrenceId: string;
+  alarmId: string;
+  fireAtMs: number;
+  name: string;
+};
 
 export type AlarmStatus = {
   /** The next occurrence of each entry. Empty without the exact alarm permission. */
@@ -43,7 +59,7 @@ export type AlarmStatus = {
     name: string;
     /** The mute deadline, or the next check of an audible ring. */
     refireAtMs: number;
-    muteReason: MuteReason | null;
+    muteReason: "paused" | "solving" | null;
   } | null;
   canScheduleExactAlarms: boolean;
   /** Whether the last attempt to start the sound service or its player failed. */
@@ -61,7 +77,7 @@ export interface Spec extends TurboModule {
   resumeSound(): Promise<AlarmStatus>;
   dismissOccurrence(occurrenceId: string): Promise<AlarmStatus>;
   leaveLockScreen(): Promise<void>;
-  getPermissionStatus(): Promise<PermissionStatus>;
+  getPermissionStatus(): Promise<"notDetermined" | "granted" | "denied">;
   /** Android does not reveal whether the notification prompt was shown, so the app stores it. */
   recordPermissionPrompt(): Promise<AlarmStatus>;
   listDeliveryChecks(): Promise<DeliveryCheck[]>;
