@@ -1,4 +1,5 @@
 // Usage: npm run check:native [-- android|ios]
+import { ANDROID_CHECKS } from "./android";
 import type { NativeCheck, Platform } from "./nativeCheck";
 import { createSharedChecks } from "./shared";
 
@@ -6,7 +7,7 @@ const PLATFORMS: Platform[] = ["android", "ios"];
 
 /** These run after the shared checks, so they can read the codegen output. */
 const PLATFORM_CHECKS: Record<Platform, NativeCheck[]> = {
-  android: [],
+  android: ANDROID_CHECKS,
 
   ios: [],
 };
