@@ -17,6 +17,7 @@ export class FakeAlarmCoordinator {
   isFallbackNotificationPosted = false;
   isShownOverLockScreen = false;
   private hasSoundFailed = false;
+  private cachedPlan: { plan: AlarmPlan; plannedAtMs: number } | null = null;
 
   constructor(
     private readonly system: FakeAndroidSystem,
@@ -27,8 +28,7 @@ export class FakeAlarmCoordinator {
   reconcileState(command: AlarmCommand | null = null): AlarmStatus {
     const canScheduleExactAlarms = this.system.canScheduleExactAlarms();
     const previousState = this.state;
-    const planner = new AlarmPlanner(this.system.clock.getNowMs(), this.timeZone, canScheduleExactAlarms);
-    const plan = planner.createPlan(previousState, command);
+    const plan = this.getPlan(command, canScheduleExactAlarms);
     const { state, nextOccurrences, ring } = plan;
 
     this.armSystemAlarm(plan.wakeAtMs);
@@ -48,12 +48,33 @@ export class FakeAlarmCoordinator {
     return { nextOccurrences, ring, canScheduleExactAlarms, hasSoundFailed };
   }
 
+  handleBroadcast(): void {
+    this.cachedPlan = null;
+    this.reconcileState();
+  }
+
   handleProcessDeath(): void {
+    this.cachedPlan = null;
     this.service = null;
     this.hasSoundFailed = false;
   }
 
   private readonly handleWake = () => this.reconcileState();
+
+  /** For speed, reuses a plan until its wake time. Only a command or a broadcast changes it sooner. */
+  private getPlan(command: AlarmCommand | null, canScheduleExactAlarms: boolean): AlarmPlan {
+    const nowMs = this.system.clock.getNowMs();
+    if (command === null && this.cachedPlan !== null) {
+      const { plan, plannedAtMs } = this.cachedPlan;
+      if (nowMs >= plannedAtMs && nowMs < (plan.wakeAtMs ?? 0) && canScheduleExactAlarms) {
+        return plan;
+      }
+    }
+    const planner = new AlarmPlanner(nowMs, this.timeZone, canScheduleExactAlarms);
+    const plan = planner.createPlan(this.state, command);
+    this.cachedPlan = { plan, plannedAtMs: nowMs };
+    return plan;
+  }
 
   private armSystemAlarm(atMs: number | null): void {
     if (atMs === null) {

@@ -76,7 +76,7 @@ export class AndroidAlarmDevice implements AlarmDevice {
 
   notifyTimeChange(): void {
     if (this.system.bootState !== "off") {
-      this.coordinator.reconcileState();
+      this.coordinator.handleBroadcast();
     }
   }
 
@@ -94,7 +94,7 @@ export class AndroidAlarmDevice implements AlarmDevice {
 
   powerOnLocked(): void {
     this.system.bootState = "locked";
-    this.coordinator.reconcileState();
+    this.coordinator.handleBroadcast();
   }
 
   unlockPhone(): void {
@@ -151,7 +151,7 @@ export class AndroidAlarmDevice implements AlarmDevice {
 
   private rearmAlarms(): void {
     if (this.system.bootState === "unlocked") {
-      this.coordinator.reconcileState();
+      this.coordinator.handleBroadcast();
       this.notifee.rearmTriggers();
     }
   }

@@ -48,7 +48,7 @@ function getTiming(
     };
   }
   return {
-    epochDays: rangeEpochDays.filter((epochDay) => isFireDay(entry, epochDay)),
+    epochDays: rangeEpochDays.filter(isFireDay.bind(null, entry)),
     timeOfDayMs: createLocalMs(0, entry),
     isLocalTime: true,
     activeFromMs: entry.activeFromMs,
