@@ -1,0 +1,122 @@
+import type { ForegroundState } from "../../src/core/platform/device/alarmAdapterOptions";
+import type { RingtonePlayer } from "../../src/core/platform/types";
+import type { AlarmDeviceOptions } from "../contracts/AlarmDevice";
+import type { IosFaults } from "./iosFaults";
+
+/**
+ * One run of the app's JavaScript. Its native calls, events and adapter timers wait while it is
+ * suspended, and for ever once it is terminated.
+ */
+export class FakeAppProcess {
+  private isTerminated = false;
+  private isForeground = true;
+  private isTonePlaying = false;
+  private suspendAtMs = Infinity;
+  private suspendedTasks: (() => void)[] = [];
+  private readonly foregroundListeners = new Set<() => void>();
+  private readonly alarmListeners = new Set<() => void>();
+
+  readonly foregroundState: ForegroundState = {
+    isForeground: () => this.isForeground,
+    addChangeListener: (listener) => {
+      this.foregroundListeners.add(listener);
+      return () => this.foregroundListeners.delete(listener);
+    },
+  };
+
+  readonly fallbackPlayer: RingtonePlayer = {
+    startTone: async () => {
+      this.isTonePlaying = true;
+    },
+    stopTone: () => {
+      this.isTonePlaying = false;
+    },
+  };
+
+  constructor(
+    private readonly options: AlarmDeviceOptions,
+    private readonly faults: IosFaults,
+  ) {}
+
+  /** Returns a Turbo Module whose asynchronous methods run the synchronous `methods`. */
+  createNativeModule(methods: Record<string, (...args) => unknown>) {
+    const asyncMethods = Object.entries(methods).map(([methodName, method]) => [
+      methodName,
+      (...args) => this.callNative(methodName, () => method(...args)),
+    ]);
+    return {
+      ...Object.fromEntries(asyncMethods),
+      onAlarmsChanged: (listener: () => void) => {
+        this.alarmListeners.add(listener);
+        return { remove: () => this.alarmListeners.delete(listener) };
+      },
+    };
+  }
+
+  readonly startTimeout = (callback: () => void, delayMs: number) => {
+    // A reconciliation can outlive its test. `unref` lets Node exit regardless.
+    const timer = setTimeout(() => this.enqueueTask(callback), delayMs).unref();
+    return () => clearTimeout(timer);
+  };
+
+  emitAlarmsChanged() {
+    this.enqueueTask(() =>
+      this.alarmListeners.forEach((listener) => listener()),
+    );
+  }
+
+  setForeground(isForeground: boolean) {
+    if (isForeground !== this.isForeground) {
+      this.isForeground = isForeground;
+      this.resumeExecution();
+      this.foregroundListeners.forEach((listener) => listener());
+    }
+  }
+
+  resumeExecution() {
+    this.suspendAtMs = this.isForeground
+      ? Infinity
+      : this.options.clock.getNowMs() + this.faults.backgroundRuntimeMs;
+    this.suspendedTasks.splice(0).forEach((task) => this.enqueueTask(task));
+  }
+
+  terminateProcess() {
+    this.isTerminated = true;
+  }
+
+  /** The app has no background audio mode. */
+  isAudible() {
+    return this.isTonePlaying && this.isForeground;
+  }
+
+  private callNative(methodName: string, method: () => unknown) {
+    return new Promise((resolve, reject) => {
+      this.enqueueTask(() => {
+        try {
+          this.options.beforeNativeCall?.(methodName);
+          if (!this.isTerminated) {
+            resolve(method());
+          }
+        } catch (error) {
+          reject(error);
+        }
+      });
+    });
+  }
+
+  private enqueueTask(task: () => void) {
+    void Promise.resolve().then(() => {
+      if (this.isTerminated) {
+        return;
+      }
+      if (
+        this.isForeground ||
+        this.options.clock.getNowMs() < this.suspendAtMs
+      ) {
+        task();
+      } else {
+        this.suspendedTasks.push(task);
+      }
+    });
+  }
+}
