@@ -1,5 +1,6 @@
 // Usage: npm run check:native [-- android|ios]
 import { ANDROID_CHECKS } from "./android";
+import { IOS_CHECKS } from "./ios";
 import type { NativeCheck, Platform } from "./nativeCheck";
 import { createSharedChecks } from "./shared";
 
@@ -8,8 +9,7 @@ const PLATFORMS: Platform[] = ["android", "ios"];
 /** These run after the shared checks, so they can read the codegen output. */
 const PLATFORM_CHECKS: Record<Platform, NativeCheck[]> = {
   android: ANDROID_CHECKS,
-
-  ios: [],
+  ios: IOS_CHECKS,
 };
 
 function selectPlatforms(argument: string | undefined): Platform[] {
