@@ -55,7 +55,7 @@ export class FakeAlarmKit {
     }
   }
 
-  scheduleAlarm(request: SystemAlarmRequest) {
+  scheduleSystemAlarm(request: SystemAlarmRequest) {
     if (this.requestAuthorization() === "denied") {
       throw createNativeError("not_authorized");
     }
@@ -76,7 +76,7 @@ export class FakeAlarmKit {
     this.onChange();
   }
 
-  stopAlarm(systemAlarmId: string) {
+  stopSystemAlarm(systemAlarmId: string) {
     const alarm = this.alarms.get(systemAlarmId);
     if (alarm?.isAlerting) {
       alarm.isAlerting = false;
@@ -87,8 +87,8 @@ export class FakeAlarmKit {
     }
   }
 
-  cancelAlarm(systemAlarmId: string) {
-    this.stopAlarm(systemAlarmId);
+  cancelSystemAlarm(systemAlarmId: string) {
+    this.stopSystemAlarm(systemAlarmId);
     if (this.alarms.delete(systemAlarmId)) {
       this.onChange();
     }
@@ -136,7 +136,7 @@ export class FakeAlarmKit {
 
   stopAllAlerts() {
     this.listAlerts().forEach(({ request }) =>
-      this.stopAlarm(request.systemAlarmId),
+      this.stopSystemAlarm(request.systemAlarmId),
     );
   }
 

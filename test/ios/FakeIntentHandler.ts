@@ -49,7 +49,7 @@ export class FakeIntentHandler {
       if (error.code !== "limit_reached" || latestAlarm === undefined) {
         throw error;
       }
-      this.alarmKit.cancelAlarm(latestAlarm.systemAlarmId);
+      this.alarmKit.cancelSystemAlarm(latestAlarm.systemAlarmId);
       this.scheduleCopy(request, refireAtMs);
     }
   }
@@ -58,7 +58,9 @@ export class FakeIntentHandler {
     this.alarmKit.stopAllAlerts();
     this.listPendingFixedAlarms()
       .filter(({ fireAtMs }) => fireAtMs < refireAtMs - DATE_TOLERANCE_MS)
-      .forEach(({ systemAlarmId }) => this.alarmKit.cancelAlarm(systemAlarmId));
+      .forEach(({ systemAlarmId }) =>
+        this.alarmKit.cancelSystemAlarm(systemAlarmId),
+      );
   }
 
   private scheduleWatchdogIfNeeded(
@@ -79,7 +81,7 @@ export class FakeIntentHandler {
     if (this.faults.failsIntentSchedule) {
       throw createNativeError("schedule_failed");
     }
-    this.alarmKit.scheduleAlarm({
+    this.alarmKit.scheduleSystemAlarm({
       ...request,
       systemAlarmId: this.createUuid(),
       fireAtMs,

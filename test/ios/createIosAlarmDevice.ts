@@ -98,7 +98,7 @@ class IosAlarmDevice implements AlarmDevice {
     const request = this.alarmKit.getVisibleAlert();
     if (request !== undefined) {
       this.lastStoppedRequest = request;
-      this.alarmKit.stopAlarm(request.systemAlarmId);
+      this.alarmKit.stopSystemAlarm(request.systemAlarmId);
       this.dispatchIntent("stop", request);
     }
   }
@@ -201,15 +201,15 @@ class IosAlarmDevice implements AlarmDevice {
         if (faults.failsSchedule) {
           throw createNativeError("schedule_failed");
         }
-        alarmKit.scheduleAlarm(JSON.parse(requestJson));
+        alarmKit.scheduleSystemAlarm(JSON.parse(requestJson));
         this.mutationCount += 1;
       },
       stopSystemAlarm: (systemAlarmId: string) => {
-        alarmKit.stopAlarm(systemAlarmId);
+        alarmKit.stopSystemAlarm(systemAlarmId);
         this.mutationCount += 1;
       },
       cancelSystemAlarm: (systemAlarmId: string) => {
-        alarmKit.cancelAlarm(systemAlarmId);
+        alarmKit.cancelSystemAlarm(systemAlarmId);
         this.mutationCount += 1;
       },
       listSystemAlarms: () => {

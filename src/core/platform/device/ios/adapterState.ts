@@ -97,8 +97,9 @@ export function applyCurrentTime(
   nowMs: number,
 ): AdapterState {
   const { entries, dismissedOccurrences, openOccurrences, mute } = state;
+  const maxDismissedAtMs = nowMs + MAX_CLOCK_SKEW_MS;
   const isPlausible = ({ dismissedAtMs }: FiredOccurrence) =>
-    (dismissedAtMs ?? nowMs) <= nowMs + MAX_CLOCK_SKEW_MS;
+    (dismissedAtMs ?? nowMs) <= maxDismissedAtMs;
   const isMuted =
     mute !== null &&
     openOccurrences.length > 0 &&

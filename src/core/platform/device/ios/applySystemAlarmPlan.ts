@@ -23,7 +23,7 @@ export async function applySystemAlarmPlan(
   );
   const refusedIds = new Set<string>();
 
-  async function cancelAlarm(systemAlarmId: string): Promise<void> {
+  async function cancelSystemAlarm(systemAlarmId: string): Promise<void> {
     if (existingIds.delete(systemAlarmId)) {
       await nativeModule.cancelSystemAlarm(systemAlarmId);
     }
@@ -43,7 +43,9 @@ export async function applySystemAlarmPlan(
       .find((systemAlarmId) => existingIds.has(systemAlarmId));
   }
 
-  async function scheduleAlarm(request: SystemAlarmRequest): Promise<void> {
+  async function scheduleSystemAlarm(
+    request: SystemAlarmRequest,
+  ): Promise<void> {
     try {
       await nativeModule.scheduleSystemAlarm(JSON.stringify(request));
     } catch (error) {
@@ -56,14 +58,14 @@ export async function applySystemAlarmPlan(
         refusedIds.add(request.systemAlarmId);
         return;
       }
-      await cancelAlarm(evictableId);
-      await scheduleAlarm(request);
+      await cancelSystemAlarm(evictableId);
+      await scheduleSystemAlarm(request);
     }
   }
 
   for (const request of plan.requests) {
     if (!existingIds.has(request.systemAlarmId)) {
-      await scheduleAlarm(request);
+      await scheduleSystemAlarm(request);
     }
   }
 
@@ -77,7 +79,7 @@ export async function applySystemAlarmPlan(
   }
   for (const { systemAlarmId, state, fireAtMs } of plan.alarmsToCancel) {
     if (!isRefireRefused || (state === "scheduled" && fireAtMs === undefined)) {
-      await cancelAlarm(systemAlarmId);
+      await cancelSystemAlarm(systemAlarmId);
     }
   }
   return refusedIds;

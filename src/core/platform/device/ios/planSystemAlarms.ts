@@ -26,7 +26,7 @@ export interface PlannerInput {
   hasAppStateChanged: boolean;
 }
 
-export interface Refire {
+interface Refire {
   systemAlarmId: string;
   fireAtMs: number;
 }
