@@ -1,8 +1,21 @@
 const { inlineRequiresPlugin } = require("metro-transform-plugins");
 
-/** Makes Jest evaluate a module of src/ when its import is first used, as Metro does. */
+/**
+ * Metro evaluates a module when its import is first used. This preset makes Jest do the same in
+ * the files that rely on it. Elsewhere it would only slow the tests.
+ */
 const inlineRequiresPreset = {
-  overrides: [{ test: "./src", plugins: [inlineRequiresPlugin] }],
+  overrides: [
+    {
+      test: [
+        "./src/app",
+        "./src/navigation",
+        "./src/features/challenge/catalog.ts",
+        "./src/core/platform/device/accelerometer.ts",
+      ],
+      plugins: [inlineRequiresPlugin],
+    },
+  ],
 };
 
 module.exports = (api) => ({

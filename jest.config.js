@@ -5,6 +5,15 @@ module.exports = {
   testMatch: ["**/*.test.{ts,tsx}"],
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["<rootDir>/test/setupJest.ts"],
+  fakeTimers: {
+    doNotFake: [
+      "requestAnimationFrame",
+      "cancelAnimationFrame",
+      "queueMicrotask",
+      "setImmediate",
+      "clearImmediate",
+    ],
+  },
   transform: {
     "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js",
   },
