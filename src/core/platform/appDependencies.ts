@@ -2,11 +2,13 @@ import type { CrashReporter } from "./crashReporter";
 import type { AlarmSound, SystemAlarms } from "./systemAlarms";
 import type {
   Accelerometer,
+  BackButton,
   Clock,
   KeyValueStorage,
   RandomSource,
   Reminders,
   RingtonePlayer,
+  ScreenReader,
   TimeZone,
 } from "./types";
 
@@ -21,5 +23,7 @@ export interface AppDependencies {
   reminders: Reminders;
   ringtonePlayer: RingtonePlayer;
   accelerometer: Accelerometer;
+  screenReader: ScreenReader;
+  backButton: BackButton;
   crashReporter: CrashReporter;
 }

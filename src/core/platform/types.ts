@@ -57,3 +57,14 @@ export interface Reminders {
   /** Schedules `reminders` and removes every other one, shown or scheduled. Idempotent. */
   replaceReminders(reminders: readonly Reminder[]): Promise<void>;
 }
+
+export interface ScreenReader {
+  isEnabled(): Promise<boolean>;
+  addChangeListener(listener: (isEnabled: boolean) => void): Unsubscribe;
+}
+
+/** Android's Back. */
+export interface BackButton {
+  /** The newest listener consumes each press. */
+  addPressListener(listener: () => void): Unsubscribe;
+}

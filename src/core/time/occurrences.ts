@@ -91,3 +91,8 @@ export function findPreviousOccurrence(
     ? createOccurrence(entry.alarmId, entry.fireAtMs, entry.fireAtMs)
     : null;
 }
+
+/** Returns the `scheduledMs` that `occurrenceId` was created from. */
+export function getScheduledMs(occurrenceId: string): number {
+  return Number(occurrenceId.slice(occurrenceId.lastIndexOf("@") + 1));
+}

@@ -14,6 +14,7 @@ import sudoku from "./challenges/sudoku.json";
 import tetris from "./challenges/tetris.json";
 import ticTacToe from "./challenges/ticTacToe.json";
 import common from "./common.json";
+import errors from "./errors.json";
 import history from "./history.json";
 import notification from "./notification.json";
 import purchase from "./purchase.json";
@@ -25,6 +26,7 @@ export const en = {
   alarm,
   challenge,
   common,
+  errors,
   history,
   notification,
   purchase,

@@ -1,0 +1,186 @@
+import type { OneOffRing } from "../../models/OneOffRing";
+import {
+  mapAlarms,
+  patchSession,
+  patchSettings,
+  type StoredState,
+} from "../../models/StoredState";
+import { toIsoString } from "../../models/timestamp";
+import type { FiredOccurrence } from "../platform/systemAlarms";
+import type { UpdateContext } from "../stateUpdate";
+import { getScheduledMs } from "../time/occurrences";
+import { createRingSession } from "./createRingSession";
+import { applyAlarmDismissal, applySessionDismissal } from "./dismissal";
+import { MAX_DELIVERY_DELAY_MS } from "./limits";
+import { markMissedOccurrences } from "./missedOccurrences";
+import type { RingEvent } from "./ringSessionReducer";
+import { applyRingEvent, listOpenSessions } from "./sessionQueue";
+
+type Occurrences = readonly FiredOccurrence[];
+
+/** Closes each open session that the system has dismissed, so a failed write cannot undo a solve. */
+function closeDismissedSessions(
+  state: StoredState,
+  occurrences: Occurrences,
+  context: UpdateContext,
+): StoredState {
+  let nextState = state;
+  for (const session of listOpenSessions(state)) {
+    const dismissedAtMs =
+      occurrences.find(
+        ({ occurrenceId }) => occurrenceId === session.occurrenceId,
+      )?.dismissedAtMs ?? null;
+    if (dismissedAtMs !== null) {
+      nextState = patchSession(nextState, session.id, {
+        state: "dismissed",
+        pausedUntil: null,
+        dismissedAt: toIsoString(dismissedAtMs),
+      });
+      nextState = applySessionDismissal(
+        nextState,
+        session,
+        dismissedAtMs,
+        context,
+      );
+    }
+  }
+  return nextState;
+}
+
+/** Applies each dismissal whose session never reached storage. */
+function applyUnrecordedDismissals(
+  state: StoredState,
+  occurrences: Occurrences,
+  context: UpdateContext,
+): StoredState {
+  const alarmsById = new Map(state.alarms.map((alarm) => [alarm.id, alarm]));
+  listOpenSessions(state).forEach(({ alarmId }) => alarmsById.delete(alarmId));
+  occurrences
+    .filter(({ dismissedAtMs }) => dismissedAtMs === null)
+    .forEach(({ alarmId }) => alarmsById.delete(alarmId));
+
+  let nextState = state;
+  for (const { alarmId, occurrenceId, dismissedAtMs } of occurrences) {
+    const alarm = alarmsById.get(alarmId);
+    if (
+      alarm !== undefined &&
+      dismissedAtMs !== null &&
+      getScheduledMs(occurrenceId) > alarm.accountedUntilLocalMs
+    ) {
+      nextState = applyAlarmDismissal(
+        nextState,
+        alarm,
+        { occurrenceId, dismissedAtMs },
+        context,
+      );
+    }
+  }
+  return nextState;
+}
+
+/** Opens a session for each new occurrence, and replays what happened outside the app in time order. */
+function applyOpenOccurrences(
+  state: StoredState,
+  occurrences: Occurrences,
+  { random }: UpdateContext,
+): StoredState {
+  const openOccurrences = occurrences
+    .filter(({ dismissedAtMs }) => dismissedAtMs === null)
+    .sort((first, second) => first.fireAtMs - second.fireAtMs);
+  const timedEvents: { event: RingEvent; eventAtMs: number }[] = [];
+
+  let nextState = state;
+  for (const occurrence of openOccurrences) {
+    const { alarmId, occurrenceId, fireAtMs, stopTimestampsMs } = occurrence;
+    if (
+      state.ringSessions.some(
+        (session) =>
+          session.isDismissalPending && session.occurrenceId === occurrenceId,
+      )
+    ) {
+      continue;
+    }
+    let session = listOpenSessions(nextState).find(
+      (open) => open.alarmId === alarmId,
+    );
+    if (session === undefined) {
+      session = createRingSession(nextState, occurrence, random);
+      nextState = {
+        ...nextState,
+        ringSessions: [...nextState.ringSessions, session],
+      };
+      timedEvents.push({ event: "otherAlarmFired", eventAtMs: fireAtMs });
+    }
+    const newStopsMs = stopTimestampsMs.slice(session.externalStopCount);
+    if (newStopsMs.length > 0 || session.occurrenceId !== occurrenceId) {
+      nextState = patchSession(nextState, session.id, {
+        occurrenceId,
+        externalStopCount: stopTimestampsMs.length,
+      });
+      newStopsMs.forEach((eventAtMs) =>
+        timedEvents.push({ event: "stop", eventAtMs }),
+      );
+    }
+  }
+
+  return timedEvents
+    .sort((first, second) => first.eventAtMs - second.eventAtMs)
+    .reduce(
+      (current, { event, eventAtMs }) =>
+        applyRingEvent(current, event, eventAtMs),
+      nextState,
+    );
+}
+
+/** Removes each one-off ring that has fired, or that a power-off or a clock change left far from now. */
+function removeFinishedOneOffRings(
+  state: StoredState,
+  occurrences: Occurrences,
+  { nowMs }: UpdateContext,
+): StoredState {
+  function isFinished({ id, fireAt }: OneOffRing): boolean {
+    return (
+      Math.abs(nowMs - Date.parse(fireAt)) > MAX_DELIVERY_DELAY_MS ||
+      occurrences.some(({ alarmId }) => alarmId === id)
+    );
+  }
+
+  const { pendingTest, wakeUpChecks } = state.settings;
+  const isTestFinished = pendingTest !== null && isFinished(pendingTest);
+  if (!isTestFinished && !wakeUpChecks.some(isFinished)) {
+    return state;
+  }
+  return patchSettings(state, {
+    pendingTest: isTestFinished ? null : pendingTest,
+    wakeUpChecks: wakeUpChecks.filter(
+      (wakeUpCheck) => !isFinished(wakeUpCheck),
+    ),
+  });
+}
+
+/** An `updatedAt` in the future came from a wrong clock and would suppress occurrences. */
+function clampUpdateTimes(state: StoredState, nowMs: number): StoredState {
+  return mapAlarms(state, (alarm) =>
+    Date.parse(alarm.updatedAt) > nowMs
+      ? { ...alarm, updatedAt: toIsoString(nowMs) }
+      : alarm,
+  );
+}
+
+/** Brings `state` up to date with what the system has fired. Returns `state` itself if it already is. */
+export function applyOccurrences(
+  state: StoredState,
+  occurrences: Occurrences,
+  context: UpdateContext,
+): StoredState {
+  return [
+    closeDismissedSessions,
+    applyUnrecordedDismissals,
+    markMissedOccurrences,
+    applyOpenOccurrences,
+    removeFinishedOneOffRings,
+  ].reduce(
+    (current, applyStep) => applyStep(current, occurrences, context),
+    clampUpdateTimes(state, context.nowMs),
+  );
+}

@@ -1,0 +1,25 @@
+import { mapAlarms, patchSettings } from "../models/StoredState";
+import type { CommandRunner } from "./commandRunner";
+
+export function createSettingsCommands(runner: CommandRunner) {
+  return {
+    countPracticeRun: () =>
+      runner.runUpdate((state) =>
+        patchSettings(state, { practiceRuns: state.settings.practiceRuns + 1 }),
+      ),
+
+    closeUnreadableDataNotice: () =>
+      runner.runUpdate((state) =>
+        patchSettings(state, { hasUnreadableData: false }),
+      ),
+
+    closeMissedAlarmNotice: () =>
+      runner.runUpdate((state) =>
+        mapAlarms(state, (alarm) =>
+          alarm.missedLocalMs === null
+            ? alarm
+            : { ...alarm, missedLocalMs: null },
+        ),
+      ),
+  };
+}
