@@ -7,7 +7,7 @@ export const MARK_RADIUS = 62.5;
 /** A round-joined stroke in the fill colour rounds each tile. Paths are 4 apart, which leaves gaps of 2. */
 export const TILE_STROKE_WIDTH = 2;
 
-export const ICON_BACKGROUND_COLOR = dawnColors.nearHill;
+export const ICON_BACKGROUND_COLOR = dawnColors.zenith;
 
 /** After a change, run `npm run generate:icons`. */
 export const LARK_TILES = [

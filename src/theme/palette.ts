@@ -71,5 +71,4 @@ export const dawnColors = {
   sun: hues.amber.face,
   star: "#FFF6E4",
   farHill: "#1C2759",
-  nearHill: "#111B42",
 } as const;

@@ -7,6 +7,7 @@ import {
 
 import { darkColors, lightColors } from "./colors";
 import { fonts } from "./fonts";
+import type { Hue } from "./palette";
 
 export interface AppTheme extends MD3Theme {
   colors: typeof lightColors;
@@ -22,4 +23,9 @@ export const appThemes: Record<"light" | "dark", AppTheme> = {
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();
+}
+
+/** Returns the hue of a tile that has no colour of its own. */
+export function getNeutralHue({ colors }: AppTheme): Omit<Hue, "highlight"> {
+  return { face: colors.key, edge: colors.keyEdge, onFace: colors.onSurface };
 }

@@ -6,6 +6,6 @@
     android:viewportWidth="108"
     android:viewportHeight="108">
   <path
-      android:fillColor="#111B42"
+      android:fillColor="#0A1230"
       android:pathData="M0 0H108V108H0Z" />
 </vector>

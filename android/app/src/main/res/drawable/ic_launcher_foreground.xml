@@ -23,9 +23,9 @@
         android:strokeLineJoin="round"
         android:strokeWidth="2" />
     <path
-        android:fillColor="#111B42"
+        android:fillColor="#0A1230"
         android:pathData="M71 26.5H81V36.5H71Z"
-        android:strokeColor="#111B42"
+        android:strokeColor="#0A1230"
         android:strokeLineJoin="round"
         android:strokeWidth="2" />
     <path
