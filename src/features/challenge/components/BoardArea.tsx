@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+
+import { spacing } from "../../../theme/spacing";
+
+/** The space between a challenge's view and each side of the screen. */
+export const BOARD_MARGIN = spacing.sm;
+
+interface BoardAreaProps {
+  /** The board's width divided by its height. */
+  aspectRatio: number;
+  renderBoard(boardWidth: number): ReactNode;
+}
+
+/** Takes the free height of its parent and centres the widest board that fits. */
+export function BoardArea({ aspectRatio, renderBoard }: BoardAreaProps) {
+  // Most boards fill the width, so starting with it saves a second render.
+  const [boardWidth, setBoardWidth] = useState(
+    Math.floor(useSafeAreaFrame().width - 2 * BOARD_MARGIN),
+  );
+
+  return (
+    <View
+      style={styles.area}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setBoardWidth(
+          Math.floor(Math.min(layout.width, layout.height * aspectRatio)),
+        )
+      }
+    >
+      <View style={[StyleSheet.absoluteFill, styles.content]}>
+        {renderBoard(boardWidth)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  content: { alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,138 @@
+import { useAtomValue, useSetAtom } from "jotai";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { editorDraftAtom, patchDraftAtom } from "../../../atoms/editorAtoms";
+import { isProAtom } from "../../../atoms/storedStateAtoms";
+import { ChoiceChip } from "../../../components/ChoiceChip";
+import { ScreenLayout } from "../../../components/ScreenLayout";
+import { TileButton } from "../../../components/TileButton";
+import { isOptionLocked } from "../../../core/access/accessRules";
+import type { ScreenProps } from "../../../core/routes";
+import { useLatestCallback } from "../../../hooks/useLatestCallback";
+import {
+  CHALLENGE_TYPES,
+  type ChallengeOption,
+  type ChallengeType,
+  DIFFICULTIES,
+} from "../../../models/Challenge";
+import { spacing } from "../../../theme/spacing";
+import { ChallengeCard } from "../components/ChallengeCard";
+import { getLevelName } from "../logic/optionText";
+
+export function ChallengePickerScreen({
+  navigation,
+}: ScreenProps<"ChallengePicker">) {
+  const { t } = useTranslation();
+  const isPro = useAtomValue(isProAtom);
+  const draft = useAtomValue(editorDraftAtom);
+  const patchDraft = useSetAtom(patchDraftAtom);
+  // A locked option can be highlighted and tried, but only an unlocked one reaches the draft.
+  const [option, setOption] = useState<ChallengeOption>({
+    challengeType: draft.challengeType,
+    difficulty: draft.difficulty,
+  });
+  const isLocked = isOptionLocked(option, isPro);
+
+  function highlightOption(nextOption: ChallengeOption) {
+    setOption(nextOption);
+    if (!isOptionLocked(nextOption, isPro)) {
+      patchDraft(nextOption);
+    }
+  }
+
+  const handleCardSelect = useLatestCallback((challengeType: ChallengeType) =>
+    highlightOption({ ...option, challengeType }),
+  );
+
+  function chooseOption(nextOption: ChallengeOption) {
+    highlightOption(nextOption);
+    if (isOptionLocked(nextOption, isPro)) {
+      navigation.navigate("Paywall", { option: nextOption });
+    }
+  }
+
+  function handleConfirm() {
+    chooseOption(option);
+    if (!isLocked) {
+      navigation.goBack();
+    }
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      <View
+        role="radiogroup"
+        aria-label={t("challenge.picker.level")}
+        style={styles.levels}
+      >
+        {DIFFICULTIES.map((difficulty) => {
+          const levelOption = { ...option, difficulty };
+          const name = getLevelName(levelOption);
+          const isLevelLocked = isOptionLocked(levelOption, isPro);
+          return (
+            <ChoiceChip
+              key={difficulty}
+              role="radio"
+              text={name}
+              label={
+                isLevelLocked
+                  ? t("challenge.picker.lockedLabel", { name })
+                  : name
+              }
+              icon={isLevelLocked ? "lock" : undefined}
+              isChecked={difficulty === option.difficulty}
+              onPress={() => chooseOption(levelOption)}
+            />
+          );
+        })}
+      </View>
+      <View style={styles.buttons}>
+        <TileButton
+          tone="neutral"
+          icon="play"
+          label={t("challenge.picker.try")}
+          style={styles.button}
+          onPress={() => navigation.navigate("Practice", option)}
+        />
+        <TileButton
+          label={t(isLocked ? "challenge.picker.unlock" : "common.done")}
+          style={styles.button}
+          onPress={handleConfirm}
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <ScreenLayout title={t("challenge.picker.title")} footer={footer}>
+      <ScrollView contentContainerStyle={styles.grid}>
+        {CHALLENGE_TYPES.map((challengeType) => (
+          <ChallengeCard
+            key={challengeType}
+            challengeType={challengeType}
+            difficulty={option.difficulty}
+            isLocked={isOptionLocked({ ...option, challengeType }, isPro)}
+            isSelected={challengeType === option.challengeType}
+            onSelect={handleCardSelect}
+          />
+        ))}
+      </ScrollView>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    rowGap: spacing.md,
+    padding: spacing.lg,
+  },
+  footer: { gap: spacing.md },
+  levels: { flexDirection: "row" },
+  buttons: { flexDirection: "row", gap: spacing.md },
+  button: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { useAtomValue } from "jotai";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { isSessionOpenAtom } from "../../../atoms/storedStateAtoms";
+import { HeaderButton } from "../../../components/HeaderButton";
+import { MessagePanel } from "../../../components/MessagePanel";
+import { TextButton } from "../../../components/TextButton";
+import { TileButton } from "../../../components/TileButton";
+import type { ScreenProps } from "../../../core/routes";
+import { SECOND_MS } from "../../../core/time/durations";
+import { useServices } from "../../../hooks/useServices";
+import { ChallengeBadge } from "../components/ChallengeBadge";
+import { ChallengeFrame } from "../components/ChallengeFrame";
+import { ChallengeHost } from "../components/ChallengeHost";
+import { StatusPill } from "../components/StatusPill";
+import { getOptionName } from "../logic/optionText";
+
+export function PracticeScreen({
+  navigation,
+  route: { params: option },
+}: ScreenProps<"Practice">) {
+  const { t } = useTranslation();
+  const { commands, dependencies } = useServices();
+  const { clock } = dependencies;
+  const isSessionOpen = useAtomValue(isSessionOpenAtom);
+  const [startedAtMs, setStartedAtMs] = useState(() => clock.getNowMs());
+  const [durationSec, setDurationSec] = useState<number | null>(null);
+
+  // A ring ends the practice run.
+  useEffect(() => {
+    if (isSessionOpen) {
+      navigation.goBack();
+    }
+  }, [isSessionOpen, navigation]);
+
+  function handleSolved() {
+    setDurationSec(
+      Math.max(1, Math.round((clock.getNowMs() - startedAtMs) / SECOND_MS)),
+    );
+    void commands.countPracticeRun();
+  }
+
+  function handleRestart() {
+    setStartedAtMs(clock.getNowMs());
+    setDurationSec(null);
+  }
+
+  return (
+    <ChallengeFrame
+      exitButton={
+        <HeaderButton
+          icon="close"
+          label={t("challenge.practice.exit")}
+          onPress={navigation.goBack}
+        />
+      }
+      title={t(`challenges.${option.challengeType}.title`)}
+      status={
+        <StatusPill isHighlighted text={t("challenge.practice.banner")} />
+      }
+    >
+      {durationSec === null ? (
+        <ChallengeHost {...option} isActive onSolved={handleSolved} />
+      ) : (
+        <MessagePanel
+          illustration={
+            <ChallengeBadge challengeType={option.challengeType} size={96} />
+          }
+          title={t("challenge.practice.solvedIn", { durationSec })}
+          message={getOptionName(option)}
+        >
+          <TileButton label={t("common.done")} onPress={navigation.goBack} />
+          <TextButton
+            label={t("challenge.practice.playAgain")}
+            onPress={handleRestart}
+          />
+        </MessagePanel>
+      )}
+    </ChallengeFrame>
+  );
+}
