@@ -1,0 +1,106 @@
+import { useAtomValue } from "jotai";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StatusBar, StyleSheet, View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
+
+import { activeSessionAtom } from "../../../atoms/storedStateAtoms";
+import { useServices } from "../../../hooks/useServices";
+import type { RingSession } from "../../../models/RingSession";
+import { appThemes } from "../../../theme/theme";
+import { useIsWakeUpPromptDue } from "../hooks/useIsWakeUpPromptDue";
+import { GoodMorningScreen } from "../screens/GoodMorningScreen";
+import { DawnMessage } from "./DawnMessage";
+import { SessionFlow } from "./SessionFlow";
+
+interface RingingOverlayProps {
+  /** The rest of the app, dialogs included. */
+  children: ReactNode;
+}
+
+/** Covers `children` with the ringing screens, which are derived from the open sessions. */
+export function RingingOverlay({ children }: RingingOverlayProps) {
+  const { t } = useTranslation();
+  const { commands, dependencies } = useServices();
+  const { systemAlarms, crashReporter } = dependencies;
+  const activeSession = useAtomValue(activeSessionAtom);
+  const isWakeUpPromptDue = useIsWakeUpPromptDue();
+  const [solvedSession, setSolvedSession] = useState<RingSession | null>(null);
+  const isCovered =
+    activeSession !== null || solvedSession !== null || isWakeUpPromptDue;
+
+  // A launch into a ring does not mount `children`. Once mounted they stay, and keep their state.
+  const [hasMountedChildren, setHasMountedChildren] = useState(!isCovered);
+  if (!isCovered && !hasMountedChildren) {
+    setHasMountedChildren(true);
+  }
+
+  useEffect(() => {
+    if (isCovered) {
+      Keyboard.dismiss();
+    }
+  }, [isCovered]);
+
+  function handleSolved(session: RingSession) {
+    setSolvedSession(session);
+    void commands.completeChallenge(session.id);
+  }
+
+  const handleGoodMorningClose = useCallback(async () => {
+    await systemAlarms
+      .leaveLockScreen()
+      .catch((error) => crashReporter.record(error));
+    setSolvedSession(null);
+  }, [crashReporter, systemAlarms]);
+
+  function renderScreen() {
+    if (activeSession !== null) {
+      return (
+        <SessionFlow
+          key={activeSession.id}
+          session={activeSession}
+          onSolved={() => handleSolved(activeSession)}
+        />
+      );
+    }
+    if (solvedSession !== null) {
+      return (
+        <GoodMorningScreen
+          session={solvedSession}
+          onClose={handleGoodMorningClose}
+        />
+      );
+    }
+    return (
+      <DawnMessage
+        title={t("ringing.wakeUpCheck.title")}
+        message={t("ringing.wakeUpCheck.message")}
+        buttonLabel={t("ringing.wakeUpCheck.confirm")}
+        onPress={commands.confirmAwake}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View
+        aria-hidden={isCovered}
+        collapsable={false}
+        style={[styles.content, isCovered && styles.coveredContent]}
+      >
+        {hasMountedChildren && children}
+      </View>
+      {isCovered && (
+        <ThemeProvider theme={appThemes.dark}>
+          <StatusBar barStyle="light-content" />
+          <View style={StyleSheet.absoluteFill}>{renderScreen()}</View>
+        </ThemeProvider>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  coveredContent: { opacity: 0, pointerEvents: "none" },
+});
