@@ -1,0 +1,33 @@
+import { useAtomValue } from "jotai";
+import { Portal } from "react-native-paper";
+
+import { loadStatusAtom } from "../atoms/storedStateAtoms";
+import { RingingOverlay } from "../features/ringing/components/RingingOverlay";
+import { useServices } from "../hooks/useServices";
+import { AppNavigator } from "../navigation/AppNavigator";
+import { FailureScreen } from "./FailureScreen";
+import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
+
+export function AppContent() {
+  const { commands } = useServices();
+  const loadStatus = useAtomValue(loadStatusAtom);
+
+  // The app may be over the Lock Screen, so nothing renders until the sessions are known.
+  if (loadStatus === "loading") {
+    return null;
+  }
+  return (
+    <RingingOverlay>
+      {/* This boundary and portal host keep errors and dialogs underneath the ringing screens. */}
+      <ScreenErrorBoundary>
+        <Portal.Host>
+          {loadStatus === "loaded" ? (
+            <AppNavigator />
+          ) : (
+            <FailureScreen failure="loadFailed" onRetry={commands.syncState} />
+          )}
+        </Portal.Host>
+      </ScreenErrorBoundary>
+    </RingingOverlay>
+  );
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue, useSetAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { editorDraftAtom, patchDraftAtom } from "../../../../atoms/editorAtoms";
+import { ListGroup } from "../../../../components/ListGroup";
+import { ListRow } from "../../../../components/ListRow";
+import { SwitchRow } from "../../../../components/SwitchRow";
+import type { AppNavigation } from "../../../../core/routes";
+import { spacing } from "../../../../theme/spacing";
+import { getOptionName } from "../../../challenge/logic/optionText";
+import { getRingtoneTitle } from "../../logic/ringtoneTitle";
+import { MoreOptions } from "./MoreOptions";
+import { NameField } from "./NameField";
+import { RepeatDayChips } from "./RepeatDayChips";
+import { ScheduleSummary } from "./ScheduleSummary";
+import { TimeWheel } from "./TimeWheel";
+
+interface EditorFormProps {
+  alarmId: string;
+}
+
+export function EditorForm({ alarmId }: EditorFormProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
+  const draft = useAtomValue(editorDraftAtom);
+  const patchDraft = useSetAtom(patchDraftAtom);
+
+  return (
+    <ScrollView
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.form}
+    >
+      <TimeWheel
+        hour={draft.hour}
+        minute={draft.minute}
+        onChange={(change) => patchDraft({ ...change, enabled: true })}
+      />
+      <ScheduleSummary alarmId={alarmId} draft={draft} />
+      <RepeatDayChips
+        repeatDays={draft.repeatDays}
+        onChange={(repeatDays) => patchDraft({ repeatDays })}
+      />
+      <ListGroup>
+        <NameField
+          name={draft.name}
+          onChange={(name) => patchDraft({ name })}
+        />
+        <ListRow
+          icon="puzzle-outline"
+          title={t("alarm.editor.challenge")}
+          description={getOptionName(draft)}
+          onPress={() => navigation.navigate("ChallengePicker")}
+        />
+        <ListRow
+          icon="music-note-outline"
+          title={t("alarm.editor.ringtone")}
+          description={getRingtoneTitle(draft.ringtoneId)}
+          onPress={() => navigation.navigate("RingtonePicker")}
+        />
+        <SwitchRow
+          icon="alarm"
+          title={t("alarm.editor.enabled")}
+          value={draft.enabled}
+          onValueChange={(enabled) => patchDraft({ enabled })}
+        />
+      </ListGroup>
+      <MoreOptions draft={draft} onChange={patchDraft} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+});
