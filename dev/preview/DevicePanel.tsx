@@ -1,0 +1,112 @@
+import { useEffect, useReducer } from "react";
+
+import { MINUTE_MS } from "../../src/core/time/durations";
+import { PanelCheckbox } from "./PanelCheckbox";
+import type { PreviewPhone } from "./PreviewPhone";
+
+const TICK_INTERVAL_MS = 200;
+
+interface DevicePanelProps {
+  phone: PreviewPhone;
+}
+
+/** Shows and changes the fake phone, and runs its system tick. */
+export function DevicePanel({ phone }: DevicePanelProps) {
+  const { scheduler, settings, systemAlarms } = phone;
+  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
+  const nowMs = phone.clock.getNowMs();
+  const nextFireAtMs = scheduler.getNextFireAtMs();
+  const widgetSnapshot = scheduler.getWidgetSnapshot();
+
+  useEffect(() => {
+    const timer = setInterval(() => {
+      phone.runSystemTick();
+      renderAgain();
+    }, TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [phone]);
+
+  /** Applies `change` and tells the app, as returning from the system's settings would. */
+  function changePhone(change: () => unknown) {
+    change();
+    phone.runSystemTick();
+    scheduler.notifyListeners();
+    renderAgain();
+  }
+
+  return (
+    <>
+      <fieldset>
+        <legend>Phone</legend>
+        <time>{new Date(nowMs).toLocaleString()}</time>
+        <label>
+          Alarm sound
+          <output role="status" aria-label="Alarm sound">
+            {scheduler.isAudible() ? "playing" : "silent"}
+          </output>
+        </label>
+        <button
+          disabled={nextFireAtMs === null}
+          onClick={() =>
+            changePhone(() => phone.advanceClockTo(nextFireAtMs ?? nowMs))
+          }
+        >
+          Advance to next alarm
+        </button>
+        <button
+          onClick={() =>
+            changePhone(() =>
+              phone.advanceClockTo(phone.clock.getNowMs() + 5 * MINUTE_MS),
+            )
+          }
+        >
+          Advance 5 minutes
+        </button>
+        <button onClick={() => phone.accelerometer.emitShake()}>
+          Shake the phone
+        </button>
+      </fieldset>
+      <fieldset>
+        <legend>System</legend>
+        <PanelCheckbox
+          label="Deny alarm permission"
+          isChecked={scheduler.state.permissionStatus === "denied"}
+          onChange={(isDenied) =>
+            changePhone(
+              () =>
+                (scheduler.state.permissionStatus = isDenied
+                  ? "denied"
+                  : "granted"),
+            )
+          }
+        />
+        <PanelCheckbox
+          label="Low alarm volume"
+          isChecked={systemAlarms.failingConditions.has("alarmVolume")}
+          onChange={(isLow) =>
+            changePhone(() =>
+              systemAlarms.failingConditions[isLow ? "add" : "delete"](
+                "alarmVolume",
+              ),
+            )
+          }
+        />
+        <PanelCheckbox
+          label="24-hour clock"
+          isChecked={settings.uses24HourClock}
+          onChange={(isChecked) =>
+            changePhone(() => (settings.uses24HourClock = isChecked))
+          }
+        />
+      </fieldset>
+      <fieldset>
+        <legend>Widget</legend>
+        <pre>
+          {widgetSnapshot.nextFireAt === null
+            ? "No alarm set"
+            : JSON.stringify(widgetSnapshot, null, 1)}
+        </pre>
+      </fieldset>
+    </>
+  );
+}
