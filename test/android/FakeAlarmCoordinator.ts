@@ -1,12 +1,20 @@
 import type { AlarmStatus } from "../../src/core/platform/native/NativeAndroidAlarms";
 import type { TimeZone } from "../../src/core/platform/types";
 import { AlarmPlanner } from "./alarmPlanner";
-import { type AlarmCommand, type AlarmPlan, type AlarmState, EMPTY_ALARM_STATE, isAudible } from "./alarmState";
+import {
+  type AlarmCommand,
+  type AlarmPlan,
+  type AlarmState,
+  EMPTY_ALARM_STATE,
+  isAudible,
+} from "./alarmState";
 import type { FakeAndroidSystem } from "./FakeAndroidSystem";
 import { FakeSoundService } from "./FakeSoundService";
 
 const ALARM_KEY = "kotlin";
-const STATE_FIELD_NAMES = Object.keys(EMPTY_ALARM_STATE) as (keyof AlarmState)[];
+const STATE_FIELD_NAMES = Object.keys(
+  EMPTY_ALARM_STATE,
+) as (keyof AlarmState)[];
 
 /** The fake of AlarmCoordinator.kt and its store. */
 export class FakeAlarmCoordinator {
@@ -62,15 +70,26 @@ export class FakeAlarmCoordinator {
   private readonly handleWake = () => this.reconcileState();
 
   /** For speed, reuses a plan until its wake time. Only a command or a broadcast changes it sooner. */
-  private getPlan(command: AlarmCommand | null, canScheduleExactAlarms: boolean): AlarmPlan {
+  private getPlan(
+    command: AlarmCommand | null,
+    canScheduleExactAlarms: boolean,
+  ): AlarmPlan {
     const nowMs = this.system.clock.getNowMs();
     if (command === null && this.cachedPlan !== null) {
       const { plan, plannedAtMs } = this.cachedPlan;
-      if (nowMs >= plannedAtMs && nowMs < (plan.wakeAtMs ?? 0) && canScheduleExactAlarms) {
+      if (
+        nowMs >= plannedAtMs &&
+        nowMs < (plan.wakeAtMs ?? 0) &&
+        canScheduleExactAlarms
+      ) {
         return plan;
       }
     }
-    const planner = new AlarmPlanner(nowMs, this.timeZone, canScheduleExactAlarms);
+    const planner = new AlarmPlanner(
+      nowMs,
+      this.timeZone,
+      canScheduleExactAlarms,
+    );
     const plan = planner.createPlan(this.state, command);
     this.cachedPlan = { plan, plannedAtMs: nowMs };
     return plan;
@@ -106,17 +125,24 @@ export class FakeAlarmCoordinator {
     if (!isAlertNeeded && this.system.alerts.size > 0) {
       this.system.alerts.clear();
     }
-    this.isFallbackNotificationPosted = isAlertNeeded && this.hasSoundFailed && this.system.areNotificationsEnabled();
+    this.isFallbackNotificationPosted =
+      isAlertNeeded &&
+      this.hasSoundFailed &&
+      this.system.areNotificationsEnabled();
   }
 
   private renderWidget({ state, nextOccurrences }: AlarmPlan): void {
     if (this.system.bootState !== "unlocked") {
       return;
     }
-    const oneOffIds = state.entries.filter(({ isLocalTime }) => !isLocalTime).map(({ alarmId }) => alarmId);
+    const oneOffIds = state.entries
+      .filter(({ isLocalTime }) => !isLocalTime)
+      .map(({ alarmId }) => alarmId);
     const [occurrence] = nextOccurrences
       .filter(({ alarmId }) => !oneOffIds.includes(alarmId))
       .sort((first, second) => first.fireAtMs - second.fireAtMs);
-    this.system.widgetOccurrence = this.system.areNotificationsEnabled() ? occurrence : undefined;
+    this.system.widgetOccurrence = this.system.areNotificationsEnabled()
+      ? occurrence
+      : undefined;
   }
 }

@@ -78,7 +78,9 @@ export class FakeAndroidSystem {
       return;
     }
     const canLaunch =
-      this.bootState === "unlocked" && !this.isAppForeground && !this.failingConditions.has("fullScreenAccess");
+      this.bootState === "unlocked" &&
+      !this.isAppForeground &&
+      !this.failingConditions.has("fullScreenAccess");
     if (canLaunch && !this.alerts.has(alertId)) {
       this.fullScreenLaunchCount += 1;
     }
@@ -88,17 +90,25 @@ export class FakeAndroidSystem {
 
   getNextWakeMs(): number | null {
     const tasks = [...this.alarms.values(), ...this.timers.values()];
-    return tasks.length === 0 ? null : Math.min(...tasks.map(({ atMs }) => atMs));
+    return tasks.length === 0
+      ? null
+      : Math.min(...tasks.map(({ atMs }) => atMs));
   }
 
   runDueTasks(): void {
     const { isNotifeeDeliveredFirst } = this.faults;
-    this.runDueTasksIn(this.alarms, (alarmKey) => alarmKey.startsWith("notifee:") === isNotifeeDeliveredFirst);
+    this.runDueTasksIn(
+      this.alarms,
+      (alarmKey) => alarmKey.startsWith("notifee:") === isNotifeeDeliveredFirst,
+    );
     this.runDueTasksIn(this.alarms, () => true);
     this.runDueTasksIn(this.timers, () => true);
   }
 
-  private runDueTasksIn(tasks: Map<string, TimedTask>, isSelected: (key: string) => boolean): void {
+  private runDueTasksIn(
+    tasks: Map<string, TimedTask>,
+    isSelected: (key: string) => boolean,
+  ): void {
     const nowMs = this.clock.getNowMs();
     tasks.forEach((task, key) => {
       if (task.atMs <= nowMs && isSelected(key)) {

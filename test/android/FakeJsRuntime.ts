@@ -10,9 +10,14 @@ export class FakeJsRuntime {
   /** The file that react-native-sound is playing. */
   fallbackRingtoneFile: string | null = null;
 
-  constructor(private readonly beforeNativeCall?: (methodName: string) => void) {}
+  constructor(
+    private readonly beforeNativeCall?: (methodName: string) => void,
+  ) {}
 
-  callNative<Result>(methodName: string, runMethod: () => Result | Promise<Result>): Promise<Result> {
+  callNative<Result>(
+    methodName: string,
+    runMethod: () => Result | Promise<Result>,
+  ): Promise<Result> {
     return new Promise((resolve) => {
       if (this.isAlive) {
         this.beforeNativeCall?.(methodName);
@@ -24,14 +29,20 @@ export class FakeJsRuntime {
   }
 
   /** An event is asynchronous, as on a phone. */
-  emitEvent<Payload>(listeners: Set<(payload: Payload) => unknown>, payload?: Payload): void {
+  emitEvent<Payload>(
+    listeners: Set<(payload: Payload) => unknown>,
+    payload?: Payload,
+  ): void {
     void Promise.resolve().then(() => {
       listeners.forEach((listener) => this.isAlive && listener(payload!));
     });
   }
 }
 
-export function addListener<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
+export function addListener<Listener>(
+  listeners: Set<Listener>,
+  listener: Listener,
+): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }

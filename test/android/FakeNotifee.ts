@@ -1,4 +1,9 @@
-import type { Event, Notification, NotificationSettings, TimestampTrigger } from "@notifee/react-native";
+import type {
+  Event,
+  Notification,
+  NotificationSettings,
+  TimestampTrigger,
+} from "@notifee/react-native";
 
 import type { AlarmNotifee } from "../../src/core/platform/device/android/alarmNotification";
 import { MINUTE_MS } from "../../src/core/time/durations";
@@ -33,21 +38,32 @@ export class FakeNotifee {
   createModule(runtime: FakeJsRuntime): AlarmNotifee {
     const callNotifee = <Result>(methodName: string, runMethod: () => Result) =>
       runtime.callNative(`notifee.${methodName}`, () =>
-        this.system.faults.isNotifeeUnresponsive ? new Promise<Result>(() => {}) : runMethod(),
+        this.system.faults.isNotifeeUnresponsive
+          ? new Promise<Result>(() => {})
+          : runMethod(),
       );
     return {
-      getTriggerNotifications: () => callNotifee("getTriggerNotifications", () => [...this.storedTriggers.values()]),
+      getTriggerNotifications: () =>
+        callNotifee("getTriggerNotifications", () => [
+          ...this.storedTriggers.values(),
+        ]),
       createTriggerNotification: (notification, trigger: TimestampTrigger) => {
         // notifee's validation throws synchronously.
         if (trigger.timestamp <= this.system.clock.getNowMs()) {
           throw new Error("trigger.timestamp must be in the future");
         }
-        return callNotifee("createTriggerNotification", () => this.createTrigger({ notification, trigger }));
+        return callNotifee("createTriggerNotification", () =>
+          this.createTrigger({ notification, trigger }),
+        );
       },
       cancelTriggerNotifications: (ids = [...this.storedTriggers.keys()]) =>
-        callNotifee("cancelTriggerNotifications", () => this.cancelTriggers(ids)),
-      requestPermission: () => callNotifee("requestPermission", () => this.showPrompt()),
-      onForegroundEvent: (listener) => addListener(runtime.notifeeForegroundListeners, listener),
+        callNotifee("cancelTriggerNotifications", () =>
+          this.cancelTriggers(ids),
+        ),
+      requestPermission: () =>
+        callNotifee("requestPermission", () => this.showPrompt()),
+      onForegroundEvent: (listener) =>
+        addListener(runtime.notifeeForegroundListeners, listener),
       onBackgroundEvent(listener) {
         runtime.notifeeBackgroundListeners.clear();
         runtime.notifeeBackgroundListeners.add(listener);
@@ -63,8 +79,13 @@ export class FakeNotifee {
   /** Presses the button `title` on the last delivered notification. */
   pressAction(title: string): void {
     const notification = this.lastDelivered!;
-    const { pressAction } = notification.android!.actions!.find((action) => action.title === title)!;
-    this.emitEvent({ type: ACTION_PRESS, detail: { notification, pressAction } });
+    const { pressAction } = notification.android!.actions!.find(
+      (action) => action.title === title,
+    )!;
+    this.emitEvent({
+      type: ACTION_PRESS,
+      detail: { notification, pressAction },
+    });
   }
 
   createTrigger(stored: StoredTrigger): string {
@@ -76,7 +97,10 @@ export class FakeNotifee {
       this.storedTriggers.set(id, stored);
     }
     this.armTrigger(stored);
-    this.emitEvent({ type: TRIGGER_NOTIFICATION_CREATED, detail: { notification } });
+    this.emitEvent({
+      type: TRIGGER_NOTIFICATION_CREATED,
+      detail: { notification },
+    });
     return id;
   }
 
@@ -97,7 +121,8 @@ export class FakeNotifee {
       return;
     }
     const { alarmManager, timestamp } = trigger;
-    const isAlarmClock = typeof alarmManager === "object" && alarmManager.type === SET_ALARM_CLOCK;
+    const isAlarmClock =
+      typeof alarmManager === "object" && alarmManager.type === SET_ALARM_CLOCK;
     this.system.setAlarm(`notifee:${notification.id}`, {
       atMs: isAlarmClock ? timestamp : timestamp + DOZE_DELAY_MS,
       runTask: () => this.deliverTrigger(notification.id!),

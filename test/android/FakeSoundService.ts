@@ -1,4 +1,9 @@
-import { type AlarmState, getHeadOccurrence, isAudible, type SoundState } from "./alarmState";
+import {
+  type AlarmState,
+  getHeadOccurrence,
+  isAudible,
+  type SoundState,
+} from "./alarmState";
 import type { FakeAndroidSystem } from "./FakeAndroidSystem";
 
 const ALERT_DELAY_MS = 3000;
@@ -40,7 +45,8 @@ export class FakeSoundService {
     this.alertedBootState = bootState;
 
     const { occurrenceId, ringOptions } = getHeadOccurrence(state)!;
-    const { name, ringtoneResource, vibrationEnabled, gradualVolumeEnabled } = ringOptions!;
+    const { name, ringtoneResource, vibrationEnabled, gradualVolumeEnabled } =
+      ringOptions!;
     if (this.playback?.occurrenceId !== occurrenceId) {
       this.playback = {
         occurrenceId,
@@ -49,7 +55,10 @@ export class FakeSoundService {
         isGradual: gradualVolumeEnabled && sound.isFirstRing,
       };
     }
-    timers.set("alert", { atMs: clock.getNowMs() + ALERT_DELAY_MS, runTask: () => this.postAlert(name) });
+    timers.set("alert", {
+      atMs: clock.getNowMs() + ALERT_DELAY_MS,
+      runTask: () => this.postAlert(name),
+    });
   }
 
   stopRunning(): void {
@@ -63,9 +72,13 @@ export class FakeSoundService {
       return;
     }
     const recentAlertId = [...alerts].find(
-      ([alertId, { postedAtMs }]) => alertId !== KOTLIN_ALERT_ID && clock.getNowMs() - postedAtMs <= MAX_ALERT_AGE_MS,
+      ([alertId, { postedAtMs }]) =>
+        alertId !== KOTLIN_ALERT_ID &&
+        clock.getNowMs() - postedAtMs <= MAX_ALERT_AGE_MS,
     )?.[0];
-    [...alerts.keys()].filter((alertId) => alertId !== recentAlertId).forEach((alertId) => alerts.delete(alertId));
+    [...alerts.keys()]
+      .filter((alertId) => alertId !== recentAlertId)
+      .forEach((alertId) => alerts.delete(alertId));
     this.system.postAlert(recentAlertId ?? KOTLIN_ALERT_ID, title, "kotlin");
   }
 }

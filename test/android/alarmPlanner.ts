@@ -19,7 +19,17 @@ import {
 import { DAY_MS } from "../../src/core/time/durations";
 import { getEpochDay, toTimestampMs } from "../../src/core/time/localTime";
 import { createOccurrenceId } from "../../src/core/time/occurrences";
-import { type AlarmCommand, type AlarmPlan, type AlarmState, getFiredIds, getHeadOccurrence, isAudible, isOpen, type SoundState, type StoredOccurrence } from "./alarmState";
+import {
+  type AlarmCommand,
+  type AlarmPlan,
+  type AlarmState,
+  getFiredIds,
+  getHeadOccurrence,
+  isAudible,
+  isOpen,
+  type SoundState,
+  type StoredOccurrence,
+} from "./alarmState";
 
 function getOverrideKey({ alarmId, activeFromMs }: NativeScheduleEntry) {
   return `${alarmId}@${activeFromMs}`;
@@ -45,7 +55,10 @@ export class AlarmPlanner {
     private readonly canScheduleExactAlarms: boolean,
   ) {}
 
-  createPlan(previousState: AlarmState, command: AlarmCommand | null): AlarmPlan {
+  createPlan(
+    previousState: AlarmState,
+    command: AlarmCommand | null,
+  ): AlarmPlan {
     const state = { ...previousState };
     let nextOccurrences = this.advanceState(state);
     if (command !== null) {
@@ -57,7 +70,12 @@ export class AlarmPlanner {
       ...nextOccurrences.map(({ fireAtMs }) => fireAtMs),
     );
     const isArmed = this.canScheduleExactAlarms && wakeAtMs !== Infinity;
-    return { state, nextOccurrences, ring: getRing(state), wakeAtMs: isArmed ? wakeAtMs : null };
+    return {
+      state,
+      nextOccurrences,
+      ring: getRing(state),
+      wakeAtMs: isArmed ? wakeAtMs : null,
+    };
   }
 
   private createSound(overrides: Partial<SoundState> = {}): SoundState {
@@ -86,7 +104,9 @@ export class AlarmPlanner {
   }
 
   private dismissOccurrence(state: AlarmState, occurrenceId: string): void {
-    const occurrence = state.occurrences.find((stored) => isOpen(stored) && stored.occurrenceId === occurrenceId);
+    const occurrence = state.occurrences.find(
+      (stored) => isOpen(stored) && stored.occurrenceId === occurrenceId,
+    );
     if (occurrence !== undefined) {
       const dismissal = { dismissedAtMs: this.nowMs, ringOptions: null };
       this.replaceOccurrence(state, { ...occurrence, ...dismissal });
@@ -108,7 +128,9 @@ export class AlarmPlanner {
     }
     this.clampActiveFrom(state);
     this.advanceSound(state);
-    return this.canScheduleExactAlarms ? state.entries.flatMap((entry) => this.advanceEntry(state, entry) ?? []) : [];
+    return this.canScheduleExactAlarms
+      ? state.entries.flatMap((entry) => this.advanceEntry(state, entry) ?? [])
+      : [];
   }
 
   private isFromWrongClock({ dismissedAtMs }: FiredOccurrence): boolean {
@@ -135,7 +157,10 @@ export class AlarmPlanner {
         overrides[getOverrideKey(entry)] = activeFromMs;
       }
     }
-    state.activeFromOverrides = keepIfEqual(state.activeFromOverrides, overrides);
+    state.activeFromOverrides = keepIfEqual(
+      state.activeFromOverrides,
+      overrides,
+    );
   }
 
   private advanceSound(state: AlarmState): void {
@@ -147,7 +172,10 @@ export class AlarmPlanner {
     }
   }
 
-  private advanceEntry(state: AlarmState, entry: NativeScheduleEntry): NamedOccurrence | undefined {
+  private advanceEntry(
+    state: AlarmState,
+    entry: NativeScheduleEntry,
+  ): NamedOccurrence | undefined {
     const { alarmId, epochDays, timeOfDayMs, isLocalTime, ringOptions } = entry;
     const firstEpochDay = getEpochDay(this.nowMs) - 2;
     for (const epochDay of epochDays) {
@@ -155,7 +183,9 @@ export class AlarmPlanner {
         continue;
       }
       const scheduledMs = epochDay * DAY_MS + timeOfDayMs;
-      const fireAtMs = isLocalTime ? toTimestampMs(scheduledMs, this.timeZone) : scheduledMs;
+      const fireAtMs = isLocalTime
+        ? toTimestampMs(scheduledMs, this.timeZone)
+        : scheduledMs;
       if (this.nowMs - fireAtMs > MAX_DELIVERY_DELAY_MS) {
         continue;
       }
@@ -173,8 +203,14 @@ export class AlarmPlanner {
     }
   }
 
-  private fireOccurrence(state: AlarmState, occurrence: Occurrence, ringOptions: RingOptions): void {
-    const isAbsorbed = state.occurrences.some((stored) => isOpen(stored) && stored.alarmId === occurrence.alarmId);
+  private fireOccurrence(
+    state: AlarmState,
+    occurrence: Occurrence,
+    ringOptions: RingOptions,
+  ): void {
+    const isAbsorbed = state.occurrences.some(
+      (stored) => isOpen(stored) && stored.alarmId === occurrence.alarmId,
+    );
     state.occurrences = state.occurrences.concat({
       ...occurrence,
       stopTimestampsMs: [],

@@ -1,7 +1,17 @@
-import type { AlarmStatus, NamedOccurrence, NativeScheduleEntry, RingOptions } from "../../src/core/platform/native/NativeAndroidAlarms";
-import type { FiredOccurrence, MuteReason } from "../../src/core/platform/systemAlarms";
+import type {
+  AlarmStatus,
+  NamedOccurrence,
+  NativeScheduleEntry,
+  RingOptions,
+} from "../../src/core/platform/native/NativeAndroidAlarms";
+import type {
+  FiredOccurrence,
+  MuteReason,
+} from "../../src/core/platform/systemAlarms";
 
-export type StoredOccurrence = FiredOccurrence & { ringOptions: RingOptions | null };
+export type StoredOccurrence = FiredOccurrence & {
+  ringOptions: RingOptions | null;
+};
 
 export interface SoundState {
   refireAtMs: number;
@@ -42,8 +52,12 @@ export function isOpen({ dismissedAtMs }: FiredOccurrence): boolean {
   return dismissedAtMs === null;
 }
 
-export function getHeadOccurrence({ occurrences }: AlarmState): StoredOccurrence | undefined {
-  return occurrences.filter(isOpen).sort((first, second) => first.fireAtMs - second.fireAtMs)[0];
+export function getHeadOccurrence({
+  occurrences,
+}: AlarmState): StoredOccurrence | undefined {
+  return occurrences
+    .filter(isOpen)
+    .sort((first, second) => first.fireAtMs - second.fireAtMs)[0];
 }
 
 export function isAudible({ sound }: AlarmState): boolean {

@@ -29,8 +29,14 @@ export class AndroidAlarmDevice implements AlarmDevice {
   constructor(private readonly options: AlarmDeviceOptions) {
     this.system = new FakeAndroidSystem(options.clock);
     this.faults = this.system.faults;
-    this.coordinator = new FakeAlarmCoordinator(this.system, options.timeZone, () => this.handleStateChange());
-    this.notifee = new FakeNotifee(this.system, (event) => this.handleNotifeeEvent(event));
+    this.coordinator = new FakeAlarmCoordinator(
+      this.system,
+      options.timeZone,
+      () => this.handleStateChange(),
+    );
+    this.notifee = new FakeNotifee(this.system, (event) =>
+      this.handleNotifeeEvent(event),
+    );
   }
 
   /** An activity joins the runtime of a headless task, as on a phone. */
@@ -164,11 +170,16 @@ export class AndroidAlarmDevice implements AlarmDevice {
       clock,
       timeZone,
       reportError,
-      nativeModule: createFakeAlarmModule(this.system, this.coordinator, runtime),
+      nativeModule: createFakeAlarmModule(
+        this.system,
+        this.coordinator,
+        runtime,
+      ),
       notifee: this.notifee.createModule(runtime),
       foregroundState: {
         isForeground: () => this.system.isAppForeground,
-        addChangeListener: (listener) => addListener(runtime.foregroundListeners, listener),
+        addChangeListener: (listener) =>
+          addListener(runtime.foregroundListeners, listener),
       },
       fallbackPlayer: {
         async startTone(ringtoneFile) {
@@ -211,12 +222,16 @@ export class AndroidAlarmDevice implements AlarmDevice {
   private handleNotifeeEvent(event: Event): void {
     const { runtime } = this.app ?? this.startRuntime();
     runtime.emitEvent(
-      this.system.isAppForeground ? runtime.notifeeForegroundListeners : runtime.notifeeBackgroundListeners,
+      this.system.isAppForeground
+        ? runtime.notifeeForegroundListeners
+        : runtime.notifeeBackgroundListeners,
       event,
     );
   }
 }
 
-export function createAndroidAlarmDevice(options: AlarmDeviceOptions): AndroidAlarmDevice {
+export function createAndroidAlarmDevice(
+  options: AlarmDeviceOptions,
+): AndroidAlarmDevice {
   return new AndroidAlarmDevice(options);
 }

@@ -1,5 +1,10 @@
 import type { Spec } from "../../src/core/platform/native/NativeAndroidAlarms";
-import type { DeliveryCheck, DeliveryCondition, MuteReason, PermissionStatus } from "../../src/core/platform/systemAlarms";
+import type {
+  DeliveryCheck,
+  DeliveryCondition,
+  MuteReason,
+  PermissionStatus,
+} from "../../src/core/platform/systemAlarms";
 import type { AlarmCommand } from "./alarmState";
 import type { FakeAlarmCoordinator } from "./FakeAlarmCoordinator";
 import type { FakeAndroidSystem } from "./FakeAndroidSystem";
@@ -15,9 +20,15 @@ const CONDITIONS: DeliveryCondition[] = [
 ];
 
 /** Returns the fake of AlarmModule.kt for one JavaScript runtime. */
-export function createFakeAlarmModule(system: FakeAndroidSystem, coordinator: FakeAlarmCoordinator, runtime: FakeJsRuntime): Spec {
+export function createFakeAlarmModule(
+  system: FakeAndroidSystem,
+  coordinator: FakeAlarmCoordinator,
+  runtime: FakeJsRuntime,
+): Spec {
   function runCommand(methodName: string, command: AlarmCommand | null) {
-    return runtime.callNative(methodName, () => coordinator.reconcileState(command));
+    return runtime.callNative(methodName, () =>
+      coordinator.reconcileState(command),
+    );
   }
 
   function getPermissionStatus(): PermissionStatus {
@@ -43,17 +54,26 @@ export function createFakeAlarmModule(system: FakeAndroidSystem, coordinator: Fa
 
   return {
     getStatus: () => runCommand("getStatus", null),
-    listOccurrences: () => runtime.callNative("listOccurrences", listOccurrences),
-    setSchedule: (entries) => runCommand("setSchedule", { type: "setSchedule", entries }),
-    muteUntil: (untilMs, muteReason) => runCommand("muteUntil", { type: "mute", untilMs, muteReason: muteReason as MuteReason }),
+    listOccurrences: () =>
+      runtime.callNative("listOccurrences", listOccurrences),
+    setSchedule: (entries) =>
+      runCommand("setSchedule", { type: "setSchedule", entries }),
+    muteUntil: (untilMs, muteReason) =>
+      runCommand("muteUntil", {
+        type: "mute",
+        untilMs,
+        muteReason: muteReason as MuteReason,
+      }),
     pressStop: () => runCommand("pressStop", { type: "pressStop" }),
     resumeSound: () => runCommand("resumeSound", { type: "resume" }),
-    dismissOccurrence: (occurrenceId) => runCommand("dismissOccurrence", { type: "dismiss", occurrenceId }),
+    dismissOccurrence: (occurrenceId) =>
+      runCommand("dismissOccurrence", { type: "dismiss", occurrenceId }),
     leaveLockScreen: () =>
       runtime.callNative("leaveLockScreen", () => {
         coordinator.isShownOverLockScreen = coordinator.state.sound !== null;
       }),
-    getPermissionStatus: () => runtime.callNative("getPermissionStatus", getPermissionStatus),
+    getPermissionStatus: () =>
+      runtime.callNative("getPermissionStatus", getPermissionStatus),
     recordPermissionPrompt: () =>
       runtime.callNative("recordPermissionPrompt", () => {
         coordinator.hasShownPermissionPrompt = true;
@@ -71,6 +91,8 @@ export function createFakeAlarmModule(system: FakeAndroidSystem, coordinator: Fa
         system.openedSettings.push(condition);
       }),
     onStateChanged: (listener) =>
-      ({ remove: addListener(runtime.stateListeners, () => listener()) }) as ReturnType<Spec["onStateChanged"]>,
+      ({
+        remove: addListener(runtime.stateListeners, () => listener()),
+      }) as ReturnType<Spec["onStateChanged"]>,
   };
 }

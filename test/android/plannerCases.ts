@@ -1,12 +1,26 @@
 import { createIanaTimeZone } from "../../dev/fakes/ianaTimeZone";
-import { createNativeSchedule, getFirstEpochDay } from "../../src/core/platform/device/android/nativeSchedule";
-import type { MuteReason, ScheduleEntry } from "../../src/core/platform/systemAlarms";
+import {
+  createNativeSchedule,
+  getFirstEpochDay,
+} from "../../src/core/platform/device/android/nativeSchedule";
+import type {
+  MuteReason,
+  ScheduleEntry,
+} from "../../src/core/platform/systemAlarms";
 import { createOccurrenceId } from "../../src/core/time/occurrences";
-import { buildInstantEntry, buildLocalTimeEntry } from "../contracts/AlarmDeviceDriver";
+import {
+  buildInstantEntry,
+  buildLocalTimeEntry,
+} from "../contracts/AlarmDeviceDriver";
 import scenarios from "../fixtures/android-planner-cases.json";
 import fireTimeCases from "../fixtures/fire-time-cases.json";
 import { AlarmPlanner } from "./alarmPlanner";
-import { type AlarmCommand, type AlarmPlan, EMPTY_ALARM_STATE, isOpen } from "./alarmState";
+import {
+  type AlarmCommand,
+  type AlarmPlan,
+  EMPTY_ALARM_STATE,
+  isOpen,
+} from "./alarmState";
 
 /** A step of android-planner-cases.json. It has at most one of the five command fields. */
 interface ScenarioStep {
@@ -38,10 +52,16 @@ export interface PlannerCase {
 function parseCommand(step: ScenarioStep): AlarmCommand | null {
   const nowMs = Date.parse(step.at);
   if (step.setSchedule) {
-    const entries = step.setSchedule.map(({ fireAt, ...overrides }): ScheduleEntry =>
-      fireAt === undefined ? buildLocalTimeEntry({ activeFromMs: nowMs, ...overrides }) : buildInstantEntry(Date.parse(fireAt)),
+    const entries = step.setSchedule.map(
+      ({ fireAt, ...overrides }): ScheduleEntry =>
+        fireAt === undefined
+          ? buildLocalTimeEntry({ activeFromMs: nowMs, ...overrides })
+          : buildInstantEntry(Date.parse(fireAt)),
     );
-    return { type: "setSchedule", entries: createNativeSchedule(entries, getFirstEpochDay(nowMs)) };
+    return {
+      type: "setSchedule",
+      entries: createNativeSchedule(entries, getFirstEpochDay(nowMs)),
+    };
   }
   if (step.mute) {
     const muteReason = step.mute.muteReason as MuteReason;
@@ -72,11 +92,13 @@ export const SCENARIO_CASES: PlannerCase[] = scenarios.map((scenario) => ({
   steps: scenario.steps.map(parseStep),
 }));
 
-export const FIRE_TIME_CASES: PlannerCase[] = fireTimeCases.map(({ now, timeZone, expected, ...recurrence }) => ({
-  title: `${JSON.stringify(recurrence)} at ${now} in ${timeZone}`,
-  steps: [parseStep({ at: now, timeZone, setSchedule: [recurrence] })],
-  expected: { wakeAt: expected },
-}));
+export const FIRE_TIME_CASES: PlannerCase[] = fireTimeCases.map(
+  ({ now, timeZone, expected, ...recurrence }) => ({
+    title: `${JSON.stringify(recurrence)} at ${now} in ${timeZone}`,
+    steps: [parseStep({ at: now, timeZone, setSchedule: [recurrence] })],
+    expected: { wakeAt: expected },
+  }),
+);
 
 /** Returns the plan of the TypeScript fake after each step. */
 export function runFakePlanner({ steps }: PlannerCase): AlarmPlan[] {
@@ -99,6 +121,9 @@ export function summarizePlan({ state, ring, wakeAtMs }: AlarmPlan) {
     sound: ring === null ? "off" : (ring.muteReason ?? "audible"),
     ringName: ring?.name ?? null,
     isFirstRing: state.sound?.isFirstRing ?? false,
-    wakeAt: wakeAtMs === null ? null : new Date(wakeAtMs).toISOString().replace(".000", ""),
+    wakeAt:
+      wakeAtMs === null
+        ? null
+        : new Date(wakeAtMs).toISOString().replace(".000", ""),
   };
 }

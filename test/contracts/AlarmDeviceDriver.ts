@@ -5,10 +5,8 @@ import type {
   LocalTimeEntry,
   SystemAlarms,
 } from "../../src/core/platform/systemAlarms";
+import { START_TIME } from "../builders";
 import type { AlarmDevice, AlarmDeviceOptions } from "./AlarmDevice";
-
-/** A Monday, when Europe/London is on UTC. */
-const START_TIME = "2027-01-11T06:00:00Z";
 
 const ENTRY_DEFAULTS = {
   name: "Work",

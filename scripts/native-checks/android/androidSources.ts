@@ -10,8 +10,14 @@ export interface SourceFile {
   source: string;
 }
 
-export function readSourceFiles(directory: string, suffix: string): SourceFile[] {
-  return listFiles(directory, suffix).map((filePath) => ({ filePath, source: readFileSync(filePath, "utf8") }));
+export function readSourceFiles(
+  directory: string,
+  suffix: string,
+): SourceFile[] {
+  return listFiles(directory, suffix).map((filePath) => ({
+    filePath,
+    source: readFileSync(filePath, "utf8"),
+  }));
 }
 
 /** Returns the capture groups of each match of the global `pattern`, joined by "/". */

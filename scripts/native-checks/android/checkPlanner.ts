@@ -3,11 +3,22 @@ import { writeFileSync } from "node:fs";
 import path from "node:path";
 
 import type { AlarmPlan } from "../../../test/android/alarmState";
-import { FIRE_TIME_CASES, type PlannerCase, runFakePlanner, SCENARIO_CASES, summarizePlan } from "../../../test/android/plannerCases";
-import { assertNoProblems, resetOutputDirectory, runCommand } from "../nativeCheck";
+import {
+  FIRE_TIME_CASES,
+  type PlannerCase,
+  runFakePlanner,
+  SCENARIO_CASES,
+  summarizePlan,
+} from "../../../test/android/plannerCases";
+import {
+  assertNoProblems,
+  resetOutputDirectory,
+  runCommand,
+} from "../nativeCheck";
 import { KOTLIN_DIRECTORY } from "./androidSources";
 
-export const PLANNER_RUNNER_PATH = "scripts/native-checks/android/PlannerRunner.kt";
+export const PLANNER_RUNNER_PATH =
+  "scripts/native-checks/android/PlannerRunner.kt";
 
 /** Writes one "type text" line for each value, which PlannerRunner.kt reads. */
 function encodeLines(value: unknown): string[] {
@@ -19,7 +30,10 @@ function encodeLines(value: unknown): string[] {
   }
   if (typeof value === "object") {
     const fields = Object.entries(value);
-    return [`object ${fields.length}`, ...fields.flatMap(([name, field]) => [name, ...encodeLines(field)])];
+    return [
+      `object ${fields.length}`,
+      ...fields.flatMap(([name, field]) => [name, ...encodeLines(field)]),
+    ];
   }
   return [`${typeof value} ${value}`];
 }
@@ -29,7 +43,10 @@ function runKotlinPlanner(cases: PlannerCase[]): AlarmPlan[][] {
   const outputDirectory = resetOutputDirectory("android", "planner");
   const jarPath = path.join(outputDirectory, "planner.jar");
   const inputPath = path.join(outputDirectory, "cases.txt");
-  writeFileSync(inputPath, encodeLines(cases.map(({ steps }) => steps)).join("\n"));
+  writeFileSync(
+    inputPath,
+    encodeLines(cases.map(({ steps }) => steps)).join("\n"),
+  );
   runCommand("kotlinc", [
     `${KOTLIN_DIRECTORY}/alarm/planner`,
     PLANNER_RUNNER_PATH,
@@ -57,6 +74,10 @@ function listProblems(plannerCase: PlannerCase, plans: AlarmPlan[]): string[] {
 export function checkPlanner(): string {
   const cases = [...SCENARIO_CASES, ...FIRE_TIME_CASES];
   const plansByCase = runKotlinPlanner(cases);
-  assertNoProblems(cases.flatMap((plannerCase, caseIndex) => listProblems(plannerCase, plansByCase[caseIndex])));
+  assertNoProblems(
+    cases.flatMap((plannerCase, caseIndex) =>
+      listProblems(plannerCase, plansByCase[caseIndex]),
+    ),
+  );
   return `${cases.length} cases`;
 }

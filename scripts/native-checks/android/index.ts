@@ -6,7 +6,10 @@ import { checkPlanner, PLANNER_RUNNER_PATH } from "./checkPlanner";
 import { checkResources } from "./checkResources";
 
 function lintKotlin(): string {
-  const filePaths = [...listFiles(KOTLIN_DIRECTORY, ".kt"), PLANNER_RUNNER_PATH];
+  const filePaths = [
+    ...listFiles(KOTLIN_DIRECTORY, ".kt"),
+    PLANNER_RUNNER_PATH,
+  ];
   runCommand("ktlint", ["--relative", ...filePaths]);
   return `${filePaths.length} files`;
 }

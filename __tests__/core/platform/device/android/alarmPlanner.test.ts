@@ -1,4 +1,10 @@
-import { FIRE_TIME_CASES, type PlannerCase, runFakePlanner, SCENARIO_CASES, summarizePlan } from "../../../../../test/android/plannerCases";
+import {
+  FIRE_TIME_CASES,
+  type PlannerCase,
+  runFakePlanner,
+  SCENARIO_CASES,
+  summarizePlan,
+} from "../../../../../test/android/plannerCases";
 
 function getFinalSummary(plannerCase: PlannerCase) {
   return summarizePlan(runFakePlanner(plannerCase).at(-1)!);
@@ -10,6 +16,8 @@ describe("fake of the Kotlin planner", () => {
   });
 
   it("wakes at the fire times of the IANA database", () => {
-    expect(FIRE_TIME_CASES.map(getFinalSummary)).toMatchObject(FIRE_TIME_CASES.map(({ expected }) => expected));
+    expect(FIRE_TIME_CASES.map(getFinalSummary)).toMatchObject(
+      FIRE_TIME_CASES.map(({ expected }) => expected),
+    );
   });
 });

@@ -1,4 +1,7 @@
-import { type AndroidAlarmDevice, createAndroidAlarmDevice } from "../../../../../test/android/createAndroidAlarmDevice";
+import {
+  type AndroidAlarmDevice,
+  createAndroidAlarmDevice,
+} from "../../../../../test/android/createAndroidAlarmDevice";
 import type { AlarmDeviceOptions } from "../../../../../test/contracts/AlarmDevice";
 import { describeRingContract } from "../../../../../test/contracts/describeRingContract";
 import { describeScheduleContract } from "../../../../../test/contracts/describeScheduleContract";

@@ -1,5 +1,11 @@
-import { type AndroidAlarmDevice, createAndroidAlarmDevice } from "../../../../../test/android/createAndroidAlarmDevice";
-import { AlarmDeviceDriver, buildLocalTimeEntry } from "../../../../../test/contracts/AlarmDeviceDriver";
+import {
+  type AndroidAlarmDevice,
+  createAndroidAlarmDevice,
+} from "../../../../../test/android/createAndroidAlarmDevice";
+import {
+  AlarmDeviceDriver,
+  buildLocalTimeEntry,
+} from "../../../../../test/contracts/AlarmDeviceDriver";
 
 let driver: AlarmDeviceDriver<AndroidAlarmDevice>;
 let device: AndroidAlarmDevice;
@@ -12,14 +18,24 @@ beforeEach(() => {
 describe("sound service", () => {
   it("plays the entry's tone with its options", async () => {
     await driver.startRinging([
-      buildLocalTimeEntry({ ringtoneFile: "tone_dew.wav", vibrationEnabled: false, gradualVolumeEnabled: true }),
+      buildLocalTimeEntry({
+        ringtoneFile: "tone_dew.wav",
+        vibrationEnabled: false,
+        gradualVolumeEnabled: true,
+      }),
     ]);
 
-    expect(device.getServicePlayback()).toMatchObject({ ringtoneResource: "tone_dew", isVibrating: false, isGradual: true });
+    expect(device.getServicePlayback()).toMatchObject({
+      ringtoneResource: "tone_dew",
+      isVibrating: false,
+      isGradual: true,
+    });
   });
 
   it("refires at full volume", async () => {
-    await driver.startRinging([buildLocalTimeEntry({ gradualVolumeEnabled: true })]);
+    await driver.startRinging([
+      buildLocalTimeEntry({ gradualVolumeEnabled: true }),
+    ]);
 
     device.pressSystemStop();
     await driver.advanceBy(30_000);
@@ -71,7 +87,9 @@ describe("sound service", () => {
     driver.beforeNativeCall = jest.fn().mockImplementationOnce(() => {
       throw new Error("setAlarmClock failed");
     });
-    await expect(driver.systemAlarms.replaceSchedule([buildLocalTimeEntry()])).rejects.toThrow();
+    await expect(
+      driver.systemAlarms.replaceSchedule([buildLocalTimeEntry()]),
+    ).rejects.toThrow();
 
     await driver.startRinging();
 
@@ -89,7 +107,9 @@ describe("fallback player", () => {
   describe("with the service refused", () => {
     beforeEach(async () => {
       device.faults.isServiceStartRefused = true;
-      await driver.startRinging([buildLocalTimeEntry({ ringtoneFile: "tone_dew.wav" })]);
+      await driver.startRinging([
+        buildLocalTimeEntry({ ringtoneFile: "tone_dew.wav" }),
+      ]);
     });
 
     it("plays the session's tone", () => {
@@ -121,20 +141,23 @@ describe("change events", () => {
     ["lost", 5000, 0],
     ["late", 4000, 0],
     ["late", 5000, 1],
-  ] as const)("when %s, after %i ms a reconciling listener has run %i times", async (changeEvents, elapsedMs, expectedCount) => {
-    device.faults.changeEvents = changeEvents;
-    const listener = jest.fn(async () => {
-      await driver.systemAlarms.listOccurrences();
-      await driver.systemAlarms.replaceSchedule([buildLocalTimeEntry()]);
-      await driver.alarmSound.play("tone_lark.wav");
-    });
-    driver.systemAlarms.addChangeListener(listener);
+  ] as const)(
+    "when %s, after %i ms a reconciling listener has run %i times",
+    async (changeEvents, elapsedMs, expectedCount) => {
+      device.faults.changeEvents = changeEvents;
+      const listener = jest.fn(async () => {
+        await driver.systemAlarms.listOccurrences();
+        await driver.systemAlarms.replaceSchedule([buildLocalTimeEntry()]);
+        await driver.alarmSound.play("tone_lark.wav");
+      });
+      driver.systemAlarms.addChangeListener(listener);
 
-    await driver.startRinging();
-    await driver.advanceBy(elapsedMs);
+      await driver.startRinging();
+      await driver.advanceBy(elapsedMs);
 
-    expect(listener).toHaveBeenCalledTimes(expectedCount);
-  });
+      expect(listener).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 
   it("does not call a removed listener", async () => {
     const listener = jest.fn();
@@ -162,12 +185,15 @@ describe("permissions", () => {
   it.each([
     [true, "granted"],
     [false, "denied"],
-  ])("when isPromptAccepted is %s, the request resolves with %s", async (isPromptAccepted, expected) => {
-    device.system.failingConditions.add("notificationPermission");
-    device.notifee.isPromptAccepted = isPromptAccepted;
+  ])(
+    "when isPromptAccepted is %s, the request resolves with %s",
+    async (isPromptAccepted, expected) => {
+      device.system.failingConditions.add("notificationPermission");
+      device.notifee.isPromptAccepted = isPromptAccepted;
 
-    expect(await driver.systemAlarms.requestPermission()).toBe(expected);
-  });
+      expect(await driver.systemAlarms.requestPermission()).toBe(expected);
+    },
+  );
 
   it("still sounds with notifications denied", async () => {
     device.system.failingConditions.add("notificationPermission");
@@ -181,7 +207,9 @@ describe("permissions", () => {
     device.setPermissionGranted(false);
     driver.launchApp();
 
-    const idsByAlarmId = await driver.systemAlarms.replaceSchedule([buildLocalTimeEntry()]);
+    const idsByAlarmId = await driver.systemAlarms.replaceSchedule([
+      buildLocalTimeEntry(),
+    ]);
 
     expect(idsByAlarmId).toEqual({ "alarm-a": [] });
   });
@@ -196,13 +224,16 @@ describe("permissions", () => {
     expect(device.isAudible()).toBe(true);
   });
 
-  it.each(["alarmPermission", "notificationPermission"] as const)("opens the %s screen when that is missing", async (condition) => {
-    device.system.failingConditions.add(condition);
+  it.each(["alarmPermission", "notificationPermission"] as const)(
+    "opens the %s screen when that is missing",
+    async (condition) => {
+      device.system.failingConditions.add(condition);
 
-    await driver.systemAlarms.openSystemSettings();
+      await driver.systemAlarms.openSystemSettings();
 
-    expect(device.system.openedSettings).toEqual([condition]);
-  });
+      expect(device.system.openedSettings).toEqual([condition]);
+    },
+  );
 
   it("opens the screen of a given condition", async () => {
     await driver.systemAlarms.openSystemSettings("alarmVolume");
@@ -213,6 +244,9 @@ describe("permissions", () => {
   it("lists a failing delivery check", async () => {
     device.system.failingConditions.add("doNotDisturb");
 
-    expect(await driver.systemAlarms.listDeliveryChecks()).toContainEqual({ condition: "doNotDisturb", status: "problem" });
+    expect(await driver.systemAlarms.listDeliveryChecks()).toContainEqual({
+      condition: "doNotDisturb",
+      status: "problem",
+    });
   });
 });

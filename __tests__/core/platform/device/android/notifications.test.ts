@@ -1,5 +1,11 @@
-import { type AndroidAlarmDevice, createAndroidAlarmDevice } from "../../../../../test/android/createAndroidAlarmDevice";
-import { AlarmDeviceDriver, buildLocalTimeEntry } from "../../../../../test/contracts/AlarmDeviceDriver";
+import {
+  type AndroidAlarmDevice,
+  createAndroidAlarmDevice,
+} from "../../../../../test/android/createAndroidAlarmDevice";
+import {
+  AlarmDeviceDriver,
+  buildLocalTimeEntry,
+} from "../../../../../test/contracts/AlarmDeviceDriver";
 
 let driver: AlarmDeviceDriver<AndroidAlarmDevice>;
 let device: AndroidAlarmDevice;
@@ -19,7 +25,9 @@ function listTriggers() {
 }
 
 function listTriggerTimes() {
-  return listTriggers().map(({ trigger }) => new Date(trigger.timestamp).toISOString()).sort();
+  return listTriggers()
+    .map(({ trigger }) => new Date(trigger.timestamp).toISOString())
+    .sort();
 }
 
 function listAlerts() {
@@ -28,9 +36,15 @@ function listAlerts() {
 
 describe("notifee triggers", () => {
   it("has one trigger for each alarm", async () => {
-    await replaceSchedule([buildLocalTimeEntry(), buildLocalTimeEntry({ alarmId: "alarm-b", hour: 9 })]);
+    await replaceSchedule([
+      buildLocalTimeEntry(),
+      buildLocalTimeEntry({ alarmId: "alarm-b", hour: 9 }),
+    ]);
 
-    expect(listTriggerTimes()).toEqual(["2027-01-11T07:00:00.000Z", "2027-01-11T09:00:00.000Z"]);
+    expect(listTriggerTimes()).toEqual([
+      "2027-01-11T07:00:00.000Z",
+      "2027-01-11T09:00:00.000Z",
+    ]);
   });
 
   it("replaces the trigger of a renamed alarm", async () => {
@@ -65,7 +79,9 @@ describe("notifee triggers", () => {
 
     await replaceSchedule([]);
 
-    expect(listTriggers()).toMatchObject([{ notification: { id: "reminder:check" } }]);
+    expect(listTriggers()).toMatchObject([
+      { notification: { id: "reminder:check" } },
+    ]);
   });
 
   it("changes nothing after a relaunch with the same schedule", async () => {
@@ -85,7 +101,10 @@ describe("notifee triggers", () => {
 
     await driver.advanceTo("2027-01-11T07:00:00Z");
 
-    expect(listTriggerTimes()).toEqual(["2027-01-11T07:00:30.000Z", "2027-01-12T07:00:00.000Z"]);
+    expect(listTriggerTimes()).toEqual([
+      "2027-01-11T07:00:30.000Z",
+      "2027-01-12T07:00:00.000Z",
+    ]);
   });
 
   it("makes one native call for each challenge input", async () => {
@@ -139,13 +158,16 @@ describe("full-screen alert", () => {
     device.setAppForeground(false);
   });
 
-  it.each([false, true])("launches once when isNotifeeDeliveredFirst is %s", async (isNotifeeDeliveredFirst) => {
-    device.faults.isNotifeeDeliveredFirst = isNotifeeDeliveredFirst;
+  it.each([false, true])(
+    "launches once when isNotifeeDeliveredFirst is %s",
+    async (isNotifeeDeliveredFirst) => {
+      device.faults.isNotifeeDeliveredFirst = isNotifeeDeliveredFirst;
 
-    await driver.advanceTo("2027-01-11T07:00:29Z");
+      await driver.advanceTo("2027-01-11T07:00:29Z");
 
-    expect(device.system.fullScreenLaunchCount).toBe(1);
-  });
+      expect(device.system.fullScreenLaunchCount).toBe(1);
+    },
+  );
 
   it("keeps a due trigger that is delivered after the change event", async () => {
     driver.setClock("2027-01-11T07:00:00Z");
@@ -155,17 +177,18 @@ describe("full-screen alert", () => {
     expect(listAlerts()).toMatchObject([{ source: "notifee" }]);
   });
 
-  it.each(["areNotifeeAlertsLost", "areNotifeeEventsLost", "isNotifeeDeliveredFirst"] as const)(
-    "launches at every refire while %s",
-    async (faultName) => {
-      device.faults[faultName] = true;
-      device.terminateApp();
+  it.each([
+    "areNotifeeAlertsLost",
+    "areNotifeeEventsLost",
+    "isNotifeeDeliveredFirst",
+  ] as const)("launches at every refire while %s", async (faultName) => {
+    device.faults[faultName] = true;
+    device.terminateApp();
 
-      await driver.advanceTo("2027-01-11T07:01:03Z");
+    await driver.advanceTo("2027-01-11T07:01:03Z");
 
-      expect(device.system.fullScreenLaunchCount).toBe(3);
-    },
-  );
+    expect(device.system.fullScreenLaunchCount).toBe(3);
+  });
 
   it("has a native Stop button after 3 s", async () => {
     await driver.advanceTo("2027-01-11T07:00:03Z");

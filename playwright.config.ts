@@ -1,0 +1,25 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromium } from "./test/e2e/findChromium";
+
+const port = Number(process.env.PREVIEW_PORT ?? 5199);
+
+export default defineConfig({
+  testDir: "__tests__/e2e",
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: "en-GB",
+    timezoneId: "Europe/London",
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: `npm run dev -- --port ${port} --strictPort`,
+    port,
+    reuseExistingServer: !process.env.CI,
+  },
+});
