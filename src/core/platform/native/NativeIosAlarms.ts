@@ -33,4 +33,5 @@ export interface Spec extends TurboModule {
   readonly onAlarmsChanged: CodegenTypes.EventEmitter<void>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>("NativeIosAlarms");
+/** Null on Android. */
+export default TurboModuleRegistry.get<Spec>("NativeIosAlarms");
