@@ -72,3 +72,6 @@ export const dawnColors = {
   star: "#FFF6E4",
   farHill: "#1C2759",
 } as const;
+
+/** The two tones of a challenge's drawing, on the face of its hue. */
+export const drawingColors = { dark: INK, light: "#FFFFFF" } as const;

@@ -6,7 +6,7 @@ import { Icon, Text } from "react-native-paper";
 import type { ChallengeOption, ChallengeType } from "../../../models/Challenge";
 import { radii, spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/theme";
-import { ChallengeBadge } from "./ChallengeBadge";
+import { ChallengeDrawing } from "./ChallengeDrawing";
 
 interface ChallengeCardProps extends ChallengeOption {
   isLocked: boolean;
@@ -26,6 +26,8 @@ export const ChallengeCard = memo(
     const { colors } = useAppTheme();
     const title = t(`challenges.${challengeType}.title`);
     const goal = t(`challenges.${challengeType}.goal.${difficulty}`);
+    const backgroundColor = isSelected ? colors.inverseSurface : colors.surface;
+    const titleColor = isSelected ? colors.inverseOnSurface : colors.onSurface;
 
     return (
       <Pressable
@@ -35,40 +37,54 @@ export const ChallengeCard = memo(
         }
         aria-checked={isSelected}
         accessibilityHint={goal}
-        style={[
+        style={({ pressed }) => [
           styles.card,
-          {
-            backgroundColor: colors.surface,
-            borderColor: isSelected ? colors.primary : colors.surface,
-          },
+          { backgroundColor },
+          pressed && styles.pressed,
         ]}
         onPress={() => onSelect(challengeType)}
       >
-        <View style={styles.drawing}>
-          <ChallengeBadge challengeType={challengeType} size={56} />
-          {isLocked && (
-            <Icon source="lock" size={18} color={colors.onSurfaceVariant} />
-          )}
+        <ChallengeDrawing challengeType={challengeType} />
+        {(isLocked || isSelected) && (
+          <View style={[styles.badge, { backgroundColor }]}>
+            <Icon
+              source={isLocked ? "lock" : "check-bold"}
+              size={16}
+              color={titleColor}
+            />
+          </View>
+        )}
+        <View style={styles.labels}>
+          <Text
+            variant="titleMedium"
+            maxFontSizeMultiplier={1.2}
+            style={{ color: titleColor }}
+          >
+            {title}
+          </Text>
+          <Text
+            variant="bodySmall"
+            maxFontSizeMultiplier={1.6}
+            style={{ color: isSelected ? titleColor : colors.onSurfaceVariant }}
+          >
+            {goal}
+          </Text>
         </View>
-        <Text variant="titleMedium">{title}</Text>
-        <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
-          {goal}
-        </Text>
       </Pressable>
     );
   },
 );
 
 const styles = StyleSheet.create({
-  card: {
-    width: "48%",
-    padding: spacing.md,
-    borderWidth: 2,
-    borderRadius: radii.card,
+  card: { width: "48.5%", padding: spacing.xs, borderRadius: radii.card },
+  pressed: { opacity: 0.8 },
+  badge: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    padding: spacing.sm,
+    borderTopRightRadius: radii.card,
+    borderBottomLeftRadius: radii.tile,
   },
-  drawing: {
-    flexDirection: "row",
-    justifyContent: "space-between",
-    marginBottom: spacing.sm,
-  },
+  labels: { padding: spacing.sm },
 });

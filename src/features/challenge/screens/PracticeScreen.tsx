@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { isSessionOpenAtom } from "../../../atoms/storedStateAtoms";
 import { HeaderButton } from "../../../components/HeaderButton";
+import { LarkMark } from "../../../components/LarkMark";
 import { MessagePanel } from "../../../components/MessagePanel";
 import { TextButton } from "../../../components/TextButton";
 import { TileButton } from "../../../components/TileButton";
 import type { ScreenProps } from "../../../core/routes";
 import { SECOND_MS } from "../../../core/time/durations";
 import { useServices } from "../../../hooks/useServices";
-import { ChallengeBadge } from "../components/ChallengeBadge";
 import { ChallengeFrame } from "../components/ChallengeFrame";
 import { ChallengeHost } from "../components/ChallengeHost";
 import { StatusPill } from "../components/StatusPill";
@@ -64,9 +64,7 @@ export function PracticeScreen({
         <ChallengeHost {...option} isActive onSolved={handleSolved} />
       ) : (
         <MessagePanel
-          illustration={
-            <ChallengeBadge challengeType={option.challengeType} size={96} />
-          }
+          illustration={<LarkMark size={128} />}
           title={t("challenge.practice.solvedIn", { durationSec })}
           message={getOptionName(option)}
         >
