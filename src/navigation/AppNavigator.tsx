@@ -12,6 +12,7 @@ import { AlarmsScreen } from "../features/alarm/screens/AlarmsScreen";
 import { RingtonePickerScreen } from "../features/alarm/screens/RingtonePickerScreen";
 import { ChallengePickerScreen } from "../features/challenge/screens/ChallengePickerScreen";
 import { PracticeScreen } from "../features/challenge/screens/PracticeScreen";
+import { MorningsScreen } from "../features/history/screens/MorningsScreen";
 import { useAppTheme } from "../theme/theme";
 import { useWidgetLink } from "./useWidgetLink";
 
@@ -38,6 +39,7 @@ export function AppNavigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="AlarmList" component={AlarmsScreen} />
+        <Stack.Screen name="Mornings" getComponent={() => MorningsScreen} />
         <Stack.Screen
           name="AlarmEditor"
           getComponent={() => AlarmEditorScreen}

@@ -3,6 +3,7 @@ import { createStore } from "jotai";
 import type { AppDependencies } from "../core/platform/appDependencies";
 import { createAlarmCommands } from "./alarmCommands";
 import { createCommandRunner } from "./commandRunner";
+import { createHistoryCommands } from "./historyCommands";
 import { createRingCommands } from "./ringCommands";
 import { createSettingsCommands } from "./settingsCommands";
 
@@ -13,6 +14,7 @@ export function createAppServices(dependencies: AppDependencies) {
   const commands = {
     syncState: runner.syncState,
     ...createAlarmCommands(store, runner, dependencies),
+    ...createHistoryCommands(runner),
     ...createRingCommands(store, runner, dependencies),
     ...createSettingsCommands(runner),
   };
