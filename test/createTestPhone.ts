@@ -1,6 +1,7 @@
 import { FakeAccelerometer } from "../dev/fakes/FakeAccelerometer";
 import { FakeAlarmScheduler } from "../dev/fakes/FakeAlarmScheduler";
 import { FakeAlarmSound } from "../dev/fakes/FakeAlarmSound";
+import { FakeBilling } from "../dev/fakes/FakeBilling";
 import { FakeReminders } from "../dev/fakes/FakeReminders";
 import { FakeScreenReader } from "../dev/fakes/FakeScreenReader";
 import { FakeSystemAlarms } from "../dev/fakes/FakeSystemAlarms";
@@ -64,7 +65,9 @@ export function createTestPhone({
     accelerometer: new FakeAccelerometer(),
     screenReader: new FakeScreenReader(),
     backButton: createBackButton(),
+    billing: new FakeBilling(isPro),
     crashReporter: new FakeCrashReporter(),
+    appVersion: "1.0.0 (1)",
   };
 }
 

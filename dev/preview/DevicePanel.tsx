@@ -1,6 +1,7 @@
 import { useEffect, useReducer } from "react";
 
 import { MINUTE_MS } from "../../src/core/time/durations";
+import { BILLING_MODES, type BillingMode } from "../fakes/FakeBilling";
 import { PanelCheckbox } from "./PanelCheckbox";
 import type { PreviewPhone } from "./PreviewPhone";
 
@@ -12,7 +13,7 @@ interface DevicePanelProps {
 
 /** Shows and changes the fake phone, and runs its system tick. */
 export function DevicePanel({ phone }: DevicePanelProps) {
-  const { scheduler, settings, systemAlarms } = phone;
+  const { billing, scheduler, settings, systemAlarms } = phone;
   const [, renderAgain] = useReducer((count: number) => count + 1, 0);
   const nowMs = phone.clock.getNowMs();
   const nextFireAtMs = scheduler.getNextFireAtMs();
@@ -97,6 +98,27 @@ export function DevicePanel({ phone }: DevicePanelProps) {
           onChange={(isChecked) =>
             changePhone(() => (settings.uses24HourClock = isChecked))
           }
+        />
+      </fieldset>
+      <fieldset>
+        <legend>Store</legend>
+        <label>
+          Store mode
+          <select
+            value={billing.state.mode}
+            onChange={({ target }) =>
+              changePhone(() => billing.setMode(target.value as BillingMode))
+            }
+          >
+            {BILLING_MODES.map((mode) => (
+              <option key={mode}>{mode}</option>
+            ))}
+          </select>
+        </label>
+        <PanelCheckbox
+          label="Pro owned"
+          isChecked={billing.state.isOwned}
+          onChange={(isOwned) => changePhone(() => billing.setOwned(isOwned))}
         />
       </fieldset>
       <fieldset>

@@ -1,3 +1,4 @@
+import packageManifest from "../../package.json";
 import type { AppDependencies } from "../../src/core/platform/appDependencies";
 import type { Clock } from "../../src/core/platform/types";
 import { getRingtone } from "../../src/core/ringtones";
@@ -5,6 +6,7 @@ import { ConsoleCrashReporter } from "../fakes/ConsoleCrashReporter";
 import { FakeAccelerometer } from "../fakes/FakeAccelerometer";
 import { FakeAlarmScheduler } from "../fakes/FakeAlarmScheduler";
 import { FakeAlarmSound } from "../fakes/FakeAlarmSound";
+import { FakeBilling } from "../fakes/FakeBilling";
 import { FakeReminders } from "../fakes/FakeReminders";
 import { FakeScreenReader } from "../fakes/FakeScreenReader";
 import { FakeSystemAlarms } from "../fakes/FakeSystemAlarms";
@@ -36,6 +38,7 @@ export class PreviewPhone {
   readonly alarmSound = new FakeAlarmSound(this.scheduler);
   readonly accelerometer = new FakeAccelerometer();
   readonly reminders = new FakeReminders();
+  readonly billing = new FakeBilling();
   private readonly speaker = new BrowserTonePlayer();
 
   constructor() {
@@ -44,6 +47,10 @@ export class PreviewPhone {
     );
     Object.assign(this.settings, savedState.settings);
     Object.assign(this.scheduler.state, savedState.scheduler);
+    Object.assign(this.billing.state, savedState.billing);
+    if (savedState.billing === undefined) {
+      void this.billing.copyStoredEntitlement(browserStorage);
+    }
   }
 
   /** `?seed=N` in the address makes every board and phrase repeatable. */
@@ -61,7 +68,9 @@ export class PreviewPhone {
       accelerometer: this.accelerometer,
       screenReader: new FakeScreenReader(),
       backButton: escapeKeyBackButton,
+      billing: this.billing,
       crashReporter: new ConsoleCrashReporter(),
+      appVersion: packageManifest.version,
     };
   }
 
@@ -85,6 +94,7 @@ export class PreviewPhone {
       JSON.stringify({
         settings: this.settings,
         scheduler: this.scheduler.state,
+        billing: this.billing.state,
       }),
     );
   }

@@ -9,8 +9,6 @@ export const settingsSchema = v.object({
 
   pendingTest: v.nullish(oneOffRingSchema, null),
   wakeUpChecks: v.optional(v.array(wakeUpCheckSchema), []),
-  /** A random id that groups crash reports. */
-  installId: v.nullish(v.string(), null),
   /** True from the load that set a stored value aside until the user closes the notice. */
   hasUnreadableData: v.optional(v.boolean(), false),
 });
@@ -23,6 +21,5 @@ export const INITIAL_SETTINGS: Settings = {
   practiceRuns: 0,
   pendingTest: null,
   wakeUpChecks: [],
-  installId: null,
   hasUnreadableData: false,
 };

@@ -1,8 +1,12 @@
 import { createStore } from "jotai";
 
+import { loadStatusAtom } from "../atoms/storedStateAtoms";
 import type { AppDependencies } from "../core/platform/appDependencies";
+import type { Unsubscribe } from "../core/platform/types";
 import { createAlarmCommands } from "./alarmCommands";
 import { createCommandRunner } from "./commandRunner";
+import { forwardCrashReportSetting } from "./crashReportSetting";
+import { createEntitlementCommands } from "./entitlementCommands";
 import { createHistoryCommands } from "./historyCommands";
 import { createRingCommands } from "./ringCommands";
 import { createSettingsCommands } from "./settingsCommands";
@@ -17,15 +21,32 @@ export function createAppServices(dependencies: AppDependencies) {
     ...createHistoryCommands(runner),
     ...createRingCommands(store, runner, dependencies),
     ...createSettingsCommands(runner),
+    ...createEntitlementCommands(store, runner, dependencies),
   };
+
+  /** Loads the state and subscribes to the system. Returns a function that unsubscribes. */
+  function startServices(): Unsubscribe {
+    const subscriptions = [
+      forwardCrashReportSetting(store, dependencies.crashReporter),
+      store.sub(loadStatusAtom, commands.refreshEntitlement),
+      dependencies.billing.addChangeListener(commands.refreshEntitlement),
+      runner.startSyncing(),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  /** Resolves without waiting for the app store. */
+  async function handleForeground() {
+    await runner.syncState();
+    void commands.refreshEntitlement();
+  }
 
   return {
     dependencies,
     store,
     commands,
-    /** Loads the state and subscribes to the system. Returns a function that unsubscribes. */
-    startServices: runner.startSyncing,
-    handleForeground: runner.syncState,
+    startServices,
+    handleForeground,
     handleBackground: commands.leaveChallenge,
   };
 }

@@ -3,6 +3,9 @@ import type { CommandRunner } from "./commandRunner";
 
 export function createSettingsCommands(runner: CommandRunner) {
   return {
+    setCrashReportsEnabled: (crashReportsEnabled: boolean) =>
+      runner.runEdit((state) => patchSettings(state, { crashReportsEnabled })),
+
     countPracticeRun: () =>
       runner.runUpdate((state) =>
         patchSettings(state, { practiceRuns: state.settings.practiceRuns + 1 }),

@@ -1,3 +1,4 @@
+import type { Billing } from "./billing";
 import type { CrashReporter } from "./crashReporter";
 import type { AlarmSound, SystemAlarms } from "./systemAlarms";
 import type {
@@ -25,5 +26,8 @@ export interface AppDependencies {
   accelerometer: Accelerometer;
   screenReader: ScreenReader;
   backButton: BackButton;
+  billing: Billing;
   crashReporter: CrashReporter;
+  /** The version name and build number, such as "1.0.0 (1)". */
+  appVersion: string;
 }

@@ -1,5 +1,5 @@
 export interface CrashReporter {
-  /** Never throws. Nothing is sent before the first `setEnabled(true)`. */
+  /** Never throws. An error that precedes the first `setEnabled` call is held until that call. */
   record(error: unknown): void;
   setEnabled(isEnabled: boolean): void;
 }

@@ -1,10 +1,12 @@
 import notifee from "@notifee/react-native";
 
 import type { AppDependencies } from "../appDependencies";
-import type { CrashReporter } from "../crashReporter";
+import NativeAppInfo from "../native/NativeAppInfo";
+import NativeBilling from "../native/NativeBilling";
 import NativeTimeZone from "../native/NativeTimeZone";
 import { createAccelerometer } from "./accelerometer";
 import { createBackButton } from "./backButton";
+import { startCrashReporter } from "./crashReports/startCrashReporter";
 import { createPlatformAlarms } from "./createPlatformAlarms";
 import { createDeviceClock } from "./deviceClock";
 import { createDeviceStorage } from "./deviceStorage";
@@ -12,10 +14,12 @@ import { createForegroundState } from "./foregroundState";
 import { createReminders } from "./reminders";
 import { createRingtonePlayer } from "./ringtonePlayer";
 import { createScreenReader } from "./screenReader";
+import { createStoreBilling } from "./storeBilling";
 
-export function createDeviceDependencies(
-  crashReporter: CrashReporter,
-): AppDependencies {
+/** Also installs the global error handlers, so call it once. */
+export function createDeviceDependencies(): AppDependencies {
+  const storage = createDeviceStorage();
+  const crashReporter = startCrashReporter(storage);
   const clock = createDeviceClock();
 
   return {
@@ -29,12 +33,14 @@ export function createDeviceDependencies(
     clock,
     timeZone: NativeTimeZone,
     random: Math.random,
-    storage: createDeviceStorage(),
+    storage,
     reminders: createReminders(notifee, clock),
     ringtonePlayer: createRingtonePlayer(),
     accelerometer: createAccelerometer(),
     screenReader: createScreenReader(),
     backButton: createBackButton(),
+    billing: createStoreBilling(NativeBilling),
     crashReporter,
+    appVersion: NativeAppInfo.getAppVersion(),
   };
 }
