@@ -131,7 +131,7 @@ export function AlarmEditorScreen({
           title={t("alarm.deleteDialog.title")}
           message={t("alarm.deleteDialog.message")}
           cancelLabel={t("common.cancel")}
-          confirmLabel={t("alarm.editor.delete")}
+          confirmLabel={t("alarm.deleteDialog.confirm")}
           onCancel={() => setOpenDialog(null)}
           onConfirm={handleDelete}
         />

@@ -49,7 +49,7 @@ export const ChallengeCard = memo(
           <View style={[styles.badge, { backgroundColor }]}>
             <Icon
               source={isLocked ? "lock" : "check-bold"}
-              size={16}
+              size={14}
               color={titleColor}
             />
           </View>
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: 0,
     right: 0,
-    padding: spacing.sm,
+    padding: spacing.xs + 2,
     borderTopRightRadius: radii.card,
     borderBottomLeftRadius: radii.tile,
   },

@@ -47,7 +47,10 @@ export const AlarmRow = memo(
       isArmed && alarm.repeatDays.length > 0 && ringAfterSkipLocalMs === null;
 
     return (
-      <SwipeToDelete onDelete={() => actions.deleteAlarm(alarm)}>
+      <SwipeToDelete
+        testID={`swipe-${alarm.id}`}
+        onDelete={() => actions.deleteAlarm(alarm)}
+      >
         <View style={[styles.card, { backgroundColor: colors.surface }]}>
           <View style={styles.columns}>
             <TouchableRipple

@@ -19,12 +19,17 @@ const DELETE_DISTANCE_RATIO = 0.3;
 const SETTLE_TIMING = { duration: 160 };
 
 interface SwipeToDeleteProps {
+  testID: string;
   /** Resolves with false if the row still exists. It then slides back. */
   onDelete(): Promise<boolean>;
   children: ReactNode;
 }
 
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({
+  testID,
+  onDelete,
+  children,
+}: SwipeToDeleteProps) {
   const { width } = useSafeAreaFrame();
   const offsetX = useSharedValue(0);
   const rowStyle = useAnimatedStyle(() => ({
@@ -38,7 +43,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   }
 
   const panGesture = usePanGesture({
-    testID: "swipe-to-delete",
+    testID,
     activeOffsetX: -ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onUpdate: ({ translationX }) => {

@@ -1,0 +1,87 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildAlarm } from "../../../../test/builders";
+import { createTestPhone } from "../../../../test/createTestPhone";
+import { advanceBy, pressControl, renderApp } from "../../../../test/renderApp";
+import { typePhrase } from "../../../../test/typePhrase";
+
+async function openPicker(isPro = false) {
+  const phone = await renderApp(createTestPhone({ isPro, alarms: [buildAlarm()] }));
+  await pressControl(/^07:00, Work/);
+  await pressControl(/^Challenge/);
+  return phone;
+}
+
+it("locks 11 challenges and 2 Password lengths for a free user", async () => {
+  await openPicker();
+
+  expect(screen.getAllByLabelText(/, locked$/)).toHaveLength(11 + 2);
+});
+
+it("states each goal at the chosen level", async () => {
+  await openPicker(true);
+
+  await pressControl("3 words", "radio");
+
+  expect(screen.getByText("Reach the 512 tile")).toBeVisible();
+});
+
+it("returns a free choice to the editor", async () => {
+  await openPicker();
+  await pressControl("Tic-tac-toe", "radio");
+
+  await pressControl("Done");
+
+  expect(screen.getByText("Tic-tac-toe · Easy")).toBeVisible();
+});
+
+it("keeps a locked choice out of the editor", async () => {
+  await openPicker();
+  await pressControl("Sudoku, locked", "radio");
+
+  await pressControl("Back");
+
+  expect(screen.getByText("Password · 1 word")).toBeVisible();
+});
+
+describe("Practice", () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await openPicker();
+    await pressControl("Try");
+  });
+
+  it("shows its banner", () => {
+    expect(screen.getByText("Practice")).toBeVisible();
+  });
+
+  it("exits before it is solved", async () => {
+    await pressControl("Exit practice");
+
+    expect(screen.getByRole("button", { name: "Try" })).toBeVisible();
+  });
+
+  it("shows the time of a solve", async () => {
+    await advanceBy(12_000);
+
+    await typePhrase();
+
+    expect(screen.getByText("Solved in 12s")).toBeVisible();
+  });
+
+  it("counts each solved run", async () => {
+    await typePhrase();
+    await pressControl("Play again");
+
+    await typePhrase();
+
+    expect(phone.storage.readField("settings").practiceRuns).toBe(2);
+  });
+
+  it("leaves the alarm scheduled after a solve", async () => {
+    await typePhrase();
+
+    expect(phone.scheduler.getWidgetSnapshot().nextFireAt).toBe("2027-01-11T07:00:00.000Z");
+  });
+});

@@ -1,0 +1,217 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { mathRules } from "../../../src/features/challenge/challenges/math/mathRules";
+import { buildAlarm } from "../../../test/builders";
+import { createTestPhone } from "../../../test/createTestPhone";
+import { advanceBy, advanceTo, pressControl, renderApp, renderRingingApp, restartApp } from "../../../test/renderApp";
+import { pressSystemBack, setAppState } from "../../../test/systemEvents";
+import { readPhraseLetters, typePhrase } from "../../../test/typePhrase";
+
+function listButtonNames(): string[] {
+  return screen.getAllByRole("button").map(({ props }) => props.accessibilityLabel);
+}
+
+describe("the Ringing Screen", () => {
+  it("is all that can be reached above an open dialog", async () => {
+    await renderApp(createTestPhone({ alarms: [buildAlarm()] }));
+    await pressControl(/^07:00, Work/);
+    await pressControl("Delete");
+
+    await advanceTo("2027-01-11T07:00:00Z");
+
+    expect(listButtonNames()).toEqual(["Stop", "Solve to turn off"]);
+  });
+
+  it("opens above a failed read", async () => {
+    const { storage } = await renderRingingApp();
+    storage.failsReads = true;
+
+    await restartApp();
+
+    expect(listButtonNames()).toEqual(["Stop", "Solve to turn off"]);
+  });
+
+  it("consumes Back", async () => {
+    await renderRingingApp();
+
+    expect(await pressSystemBack()).toBe(true);
+  });
+
+  it("shows the seconds left of a pause", async () => {
+    await renderRingingApp();
+    await pressControl("Stop");
+
+    await advanceBy(7000);
+
+    expect(screen.getByText("Rings again in 23 s")).toBeVisible();
+  });
+});
+
+describe("Challenge Run after one correct letter", () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await renderRingingApp();
+    await pressControl("Solve to turn off");
+    await pressControl(readPhraseLetters()[0]);
+  });
+
+  it("shows the seconds until the sound returns", async () => {
+    await advanceBy(21_000);
+
+    expect(screen.getByLabelText("Rings again in 9 s")).toBeVisible();
+  });
+
+  it("keeps the board on screen at the idle timeout", async () => {
+    await advanceBy(30_000);
+
+    expect(screen.getByTestId("password-phrase")).toBeVisible();
+  });
+
+  it("sounds at once on Back", async () => {
+    await pressSystemBack();
+
+    expect(phone.scheduler.isAudible()).toBe(true);
+  });
+
+  it("keeps its progress after the app was left", async () => {
+    await setAppState("background");
+    await setAppState("active");
+
+    await pressControl("Solve to turn off");
+
+    expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 1 });
+  });
+});
+
+describe("after a solve", () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await renderRingingApp({ alarms: [buildAlarm({ wakeUpCheckEnabled: true })] });
+    await pressControl("Solve to turn off");
+    await typePhrase();
+  });
+
+  it("hides the list during Good morning", () => {
+    expect(listButtonNames()).toEqual(["Done"]);
+  });
+
+  it("leaves the Lock Screen when it returns to the list", async () => {
+    await advanceBy(4000);
+
+    expect(phone.systemAlarms.lockScreenExitCount).toBe(1);
+    expect(screen.getByRole("timer")).toBeVisible();
+  });
+
+  it("cancels the wake-up check when Still awake? is confirmed", async () => {
+    await advanceTo("2027-01-11T07:05:00Z");
+
+    await pressControl("I'm awake");
+
+    expect(phone.scheduler.getNextFireAtMs()).toBeNull();
+  });
+});
+
+describe("Type words instead", () => {
+  const isOffered = () => screen.queryByLabelText("Type words instead") !== null;
+
+  async function openChallenge(challengeType) {
+    const phone = await renderRingingApp({ isPro: true, alarms: [buildAlarm({ challengeType })] });
+    await pressControl("Solve to turn off");
+    return phone;
+  }
+
+  it.each([
+    [599_999, false],
+    [600_000, true],
+  ])("%i ms after the first Solve, offered is %s", async (elapsedMs, expected) => {
+    await openChallenge("math");
+
+    await advanceBy(elapsedMs);
+
+    expect(isOffered()).toBe(expected);
+  });
+
+  it("is offered on the Ringing Screen 10 minutes after a Solve in an earlier process", async () => {
+    await openChallenge("math");
+    await restartApp();
+
+    await advanceBy(600_000);
+
+    expect(listButtonNames()).toEqual(["Stop", "Solve to turn off", "Type words instead"]);
+  });
+
+  it("is offered on a sensor error", async () => {
+    const { accelerometer } = await openChallenge("shake");
+
+    act(() => accelerometer.emitError(new Error("No accelerometer")));
+
+    expect(isOffered()).toBe(true);
+  });
+
+  it("is offered after 3 s without a sensor sample", async () => {
+    await openChallenge("shake");
+
+    await advanceBy(3000);
+
+    expect(isOffered()).toBe(true);
+  });
+
+  it.each([
+    ["snake", true],
+    ["math", false],
+  ])("with a screen reader and %s, offered is %s", async (challengeType, expected) => {
+    const { screenReader } = await openChallenge(challengeType);
+
+    act(() => screenReader.setEnabled(true));
+
+    expect(isOffered()).toBe(expected);
+  });
+
+  it.each([
+    [4, "solving"],
+    [5, "dismissed"],
+  ])("after %i words leaves the session %s and the alarm's challenge unchanged", async (wordCount, expectedState) => {
+    const { storage } = await openChallenge("shake");
+    await advanceBy(3000);
+    await pressControl("Type words instead");
+
+    for (let index = 0; index < wordCount; index++) {
+      await typePhrase();
+    }
+
+    expect(storage.readField("ringSessions")[0].state).toBe(expectedState);
+    expect(storage.readField("alarms")[0].challengeType).toBe("shake");
+  });
+
+  describe("when the challenge throws", () => {
+    const error = new Error("Injected failure");
+    const throwError = () => {
+      throw error;
+    };
+
+    afterEach(() => jest.restoreAllMocks());
+
+    it("replaces it and reports an error in a move", async () => {
+      const { crashReporter } = await openChallenge("math");
+      jest.spyOn(mathRules, "applyAction").mockImplementation(throwError);
+
+      await pressControl("7");
+
+      expect(screen.getByText("Type 5 words")).toBeVisible();
+      expect(crashReporter.reports).toEqual([error]);
+    });
+
+    it("replaces it and reports an error at mount", async () => {
+      // React logs each error that a boundary catches.
+      jest.spyOn(console, "error").mockImplementation();
+      jest.spyOn(mathRules, "createState").mockImplementation(throwError);
+
+      const { crashReporter } = await openChallenge("math");
+
+      expect(screen.getByText("Type 5 words")).toBeVisible();
+      expect(crashReporter.reports).toEqual([error]);
+    });
+  });
+});
