@@ -1,11 +1,18 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
 
 import { advanceBy } from "./renderApp";
 
 export function selectWheelItem(wheelName: string, itemText: string) {
-  fireEvent.press(within(screen.getByLabelText(wheelName)).getByText(itemText, { includeHiddenElements: true }));
+  fireEvent.press(
+    within(screen.getByLabelText(wheelName)).getByText(itemText, {
+      includeHiddenElements: true,
+    }),
+  );
 }
 
 export function typeName(name: string) {

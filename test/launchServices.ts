@@ -1,7 +1,14 @@
-import { activeSessionAtom, storedStateAtom } from "../src/atoms/storedStateAtoms";
+import {
+  activeSessionAtom,
+  storedStateAtom,
+} from "../src/atoms/storedStateAtoms";
 import { createAppServices } from "../src/services/appServices";
 import { buildAlarm } from "./builders";
-import { advancePhoneTime, createTestPhone, type TestPhoneOptions } from "./createTestPhone";
+import {
+  advancePhoneTime,
+  createTestPhone,
+  type TestPhoneOptions,
+} from "./createTestPhone";
 
 /** Launches the app's state and commands on `phone`, with no screens. */
 export async function launchServices(phone = createTestPhone()) {
@@ -17,7 +24,8 @@ export async function launchServices(phone = createTestPhone()) {
     getActiveSession,
     getState: () => services.store.get(storedStateAtom),
     advanceBy: (durationMs: number) => advancePhoneTime(phone, durationMs),
-    advanceTo: (isoTime: string) => advancePhoneTime(phone, Date.parse(isoTime) - Date.now()),
+    advanceTo: (isoTime: string) =>
+      advancePhoneTime(phone, Date.parse(isoTime) - Date.now()),
     getNextFireAt: () => phone.scheduler.getWidgetSnapshot().nextFireAt,
 
     async solveChallenge() {
@@ -38,7 +46,9 @@ export async function launchServices(phone = createTestPhone()) {
 
 /** Launches with `buildAlarm()`, unless `options` has other alarms, and advances to Monday 07:00. */
 export async function launchRinging(options: TestPhoneOptions = {}) {
-  const app = await launchServices(createTestPhone({ alarms: [buildAlarm()], ...options }));
+  const app = await launchServices(
+    createTestPhone({ alarms: [buildAlarm()], ...options }),
+  );
   await app.advanceTo("2027-01-11T07:00:00Z");
   return app;
 }

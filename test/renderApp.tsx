@@ -3,10 +3,12 @@ import type { ReactElement } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { AppRoot } from "../src/app/AppRoot";
+import { buildAlarm } from "./builders";
 import {
   advancePhoneTime,
   createTestPhone,
   type TestPhone,
+  type TestPhoneOptions,
 } from "./createTestPhone";
 import { setAppState } from "./systemEvents";
 
@@ -52,4 +54,15 @@ export async function advanceTo(isoTime: string) {
 export async function pressControl(name: string | RegExp, role = "button") {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceBy(0);
+}
+
+/** Launches with `buildAlarm()`, unless `options` has other alarms, and advances to Monday 07:00. */
+export async function renderRingingApp(
+  options: TestPhoneOptions = {},
+): Promise<TestPhone> {
+  const phone = await renderApp(
+    createTestPhone({ alarms: [buildAlarm()], ...options }),
+  );
+  await advanceTo("2027-01-11T07:00:00Z");
+  return phone;
 }

@@ -17,14 +17,24 @@ it("2. Create an alarm", async () => {
   await pressControl("Create alarm");
   selectWheelItem("Minute", "30");
   typeName("Work");
-  for (const dayName of ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday"]) {
+  for (const dayName of [
+    "Monday",
+    "Tuesday",
+    "Wednesday",
+    "Thursday",
+    "Friday",
+  ]) {
     await pressControl(dayName, "checkbox");
   }
 
   await pressControl("Save");
   await pressControl("Not now");
 
-  expect(screen.getByRole("button", { name: "07:30, Work, Mon–Fri, Password · 1 word" })).toBeVisible();
+  expect(
+    screen.getByRole("button", {
+      name: "07:30, Work, Mon–Fri, Password · 1 word",
+    }),
+  ).toBeVisible();
   expect(screen.getByRole("timer")).toHaveTextContent(/1 h 30 min/);
 });
 
@@ -41,12 +51,16 @@ it("9. Permission denied", async () => {
 });
 
 it("11. Delete with undo", async () => {
-  const { scheduler, storage } = await renderApp(createTestPhone({ alarms: [buildAlarm()] }));
+  const { scheduler, storage } = await renderApp(
+    createTestPhone({ alarms: [buildAlarm()] }),
+  );
   await swipeRow("alarm-a");
   await advanceBy(4900);
 
   await pressControl("Undo");
 
   expect(storage.readField("alarms")).toMatchObject([{ id: "alarm-a" }]);
-  expect(scheduler.getWidgetSnapshot().nextFireAt).toBe("2027-01-11T07:00:00.000Z");
+  expect(scheduler.getWidgetSnapshot().nextFireAt).toBe(
+    "2027-01-11T07:00:00.000Z",
+  );
 });

@@ -1,18 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildAlarm } from "../../test/builders";
-import { createTestPhone } from "../../test/createTestPhone";
 import {
   advanceBy,
-  advanceTo,
   pressControl,
   renderApp,
+  renderRingingApp,
 } from "../../test/renderApp";
 import { readPhraseLetters, typePhrase } from "../../test/typePhrase";
 
 async function openPasswordRun() {
-  const phone = await renderApp(createTestPhone({ alarms: [buildAlarm()] }));
-  await advanceTo("2027-01-11T07:00:00Z");
+  const phone = await renderRingingApp();
   await pressControl("Solve to turn off");
   return phone;
 }

@@ -24,7 +24,9 @@ describe("saveAlarm", () => {
   ] as const)("refuses %j with %s", async (overrides, code) => {
     const { commands } = await launchServices();
 
-    await expect(commands.saveAlarm("alarm-a", buildDraft(overrides))).rejects.toMatchObject({ code });
+    await expect(
+      commands.saveAlarm("alarm-a", buildDraft(overrides)),
+    ).rejects.toMatchObject({ code });
   });
 
   it("stores the system alarm ids", async () => {
@@ -32,7 +34,9 @@ describe("saveAlarm", () => {
 
     await commands.saveAlarm("alarm-a", buildDraft());
 
-    expect(phone.storage.readField("alarms")[0].systemAlarmIds).toEqual(["system:alarm-a"]);
+    expect(phone.storage.readField("alarms")[0].systemAlarmIds).toEqual([
+      "system:alarm-a",
+    ]);
   });
 });
 
@@ -40,14 +44,24 @@ it.each([
   ["saveAlarm", buildDraft()],
   ["toggleAlarm", false],
   ["deleteAlarm", undefined],
-])("refuses %s while the alarm has an open session", async (commandName, argument) => {
-  const { commands } = await launchRinging();
+])(
+  "refuses %s while the alarm has an open session",
+  async (commandName, argument) => {
+    const { commands } = await launchRinging();
 
-  await expect(commands[commandName]("alarm-a", argument)).rejects.toMatchObject({ code: "alarmRinging" });
-});
+    await expect(
+      commands[commandName]("alarm-a", argument),
+    ).rejects.toMatchObject({ code: "alarmRinging" });
+  },
+);
 
 it("does not ring for a time that passed while the alarm was off", async () => {
-  const app = await launchServices(createTestPhone({ now: "2027-01-11T07:10:00Z", alarms: [buildAlarm({ enabled: false })] }));
+  const app = await launchServices(
+    createTestPhone({
+      now: "2027-01-11T07:10:00Z",
+      alarms: [buildAlarm({ enabled: false })],
+    }),
+  );
 
   await app.commands.toggleAlarm("alarm-a", true);
   await app.advanceBy(0);
@@ -81,7 +95,10 @@ describe("the permission", () => {
 
   it("reschedules everything on the foreground after a grant", async () => {
     const app = await launchWithPermission("denied");
-    Object.assign(app.phone.scheduler.state, { permissionStatus: "granted", entries: [] });
+    Object.assign(app.phone.scheduler.state, {
+      permissionStatus: "granted",
+      entries: [],
+    });
 
     await app.handleForeground();
 
@@ -107,7 +124,9 @@ describe("startTest", () => {
     await app.commands.startTest(buildDraft({ name: "Second" }));
     await app.advanceBy(20_000);
 
-    expect(app.getState().ringSessions).toMatchObject([{ name: "Second", firedAt: "2027-01-11T06:00:15.000Z" }]);
+    expect(app.getState().ringSessions).toMatchObject([
+      { name: "Second", firedAt: "2027-01-11T06:00:15.000Z" },
+    ]);
   });
 
   it("sets firstAlarmTested when it is solved", async () => {
@@ -123,15 +142,20 @@ describe("startTest", () => {
   it.each([
     [{ permissionStatus: "denied" }, "permissionDenied"],
     [{ maxEntryCount: 0 }, "scheduleFailed"],
-  ])("on a phone with %j rejects with %s and leaves no pending test", async (schedulerState, code) => {
-    const phone = createTestPhone();
-    Object.assign(phone.scheduler.state, schedulerState);
-    const app = await launchServices(phone);
+  ])(
+    "on a phone with %j rejects with %s and leaves no pending test",
+    async (schedulerState, code) => {
+      const phone = createTestPhone();
+      Object.assign(phone.scheduler.state, schedulerState);
+      const app = await launchServices(phone);
 
-    await expect(app.commands.startTest(buildDraft())).rejects.toMatchObject({ code });
+      await expect(app.commands.startTest(buildDraft())).rejects.toMatchObject({
+        code,
+      });
 
-    expect(app.getState().settings.pendingTest).toBeNull();
-  });
+      expect(app.getState().settings.pendingTest).toBeNull();
+    },
+  );
 });
 
 describe("a skip", () => {
@@ -149,7 +173,9 @@ describe("a skip", () => {
 
     await app.advanceTo("2027-01-12T07:00:00Z");
 
-    expect(app.phone.scheduler.state.occurrences).toMatchObject([{ fireAtMs: Date.now() }]);
+    expect(app.phone.scheduler.state.occurrences).toMatchObject([
+      { fireAtMs: Date.now() },
+    ]);
   });
 
   it("is not rung late by skipping the following occurrence", async () => {
@@ -165,18 +191,24 @@ describe("a skip", () => {
   it.each([
     [{ name: "Renamed" }, "2027-01-12T07:00:00.000Z"],
     [{ minute: 30 }, "2027-01-11T07:30:00.000Z"],
-  ])("followed by a save of %j rings next at %s", async (overrides, expected) => {
-    const app = await launchSkipped();
+  ])(
+    "followed by a save of %j rings next at %s",
+    async (overrides, expected) => {
+      const app = await launchSkipped();
 
-    await app.commands.saveAlarm(alarm.id, { ...alarm, ...overrides });
+      await app.commands.saveAlarm(alarm.id, { ...alarm, ...overrides });
 
-    expect(app.getNextFireAt()).toBe(expected);
-  });
+      expect(app.getNextFireAt()).toBe(expected);
+    },
+  );
 });
 
 it("plays a different tone on consecutive mornings with Shuffle", async () => {
   const app = await launchServices();
-  await app.commands.saveAlarm("alarm-a", buildDraft({ ringtoneId: "shuffle", repeatDays: EVERY_DAY }));
+  await app.commands.saveAlarm(
+    "alarm-a",
+    buildDraft({ ringtoneId: "shuffle", repeatDays: EVERY_DAY }),
+  );
   await app.advanceTo("2027-01-11T07:00:00Z");
   const mondayFile = app.phone.alarmSound.ringtoneFile;
   await app.solveChallenge();
@@ -184,5 +216,7 @@ it("plays a different tone on consecutive mornings with Shuffle", async () => {
   await app.advanceTo("2027-01-12T07:00:00Z");
 
   expect(app.phone.alarmSound.ringtoneFile).not.toBe(mondayFile);
-  expect(app.phone.scheduler.state.entries[0].ringtoneFile).toBe(app.phone.alarmSound.ringtoneFile);
+  expect(app.phone.scheduler.state.entries[0].ringtoneFile).toBe(
+    app.phone.alarmSound.ringtoneFile,
+  );
 });

@@ -4,26 +4,44 @@ import { launchRinging, launchServices } from "../../test/launchServices";
 
 describe("a new session", () => {
   it("copies the alarm's name, ringtone, challenge and difficulty", async () => {
-    const fields = { name: "Gym", ringtoneId: "klaxon", challengeType: "snake", difficulty: "hard" } as const;
+    const fields = {
+      name: "Gym",
+      ringtoneId: "klaxon",
+      challengeType: "snake",
+      difficulty: "hard",
+    } as const;
 
-    const app = await launchRinging({ isPro: true, alarms: [buildAlarm(fields)] });
+    const app = await launchRinging({
+      isPro: true,
+      alarms: [buildAlarm(fields)],
+    });
 
     expect(app.getActiveSession()).toMatchObject(fields);
   });
 
   it("plays the default tone for a missing ringtone", async () => {
-    const { phone } = await launchRinging({ alarms: [buildAlarm({ ringtoneId: "removed" })] });
+    const { phone } = await launchRinging({
+      alarms: [buildAlarm({ ringtoneId: "removed" })],
+    });
 
     expect(phone.alarmSound.ringtoneFile).toBe("tone_lark.wav");
   });
 
   it("opens with Password when the alarm record is gone", async () => {
-    const app = await launchServices(createTestPhone({ isPro: true, alarms: [buildAlarm({ challengeType: "math" })] }));
+    const app = await launchServices(
+      createTestPhone({
+        isPro: true,
+        alarms: [buildAlarm({ challengeType: "math" })],
+      }),
+    );
     app.phone.storage.writeField("alarms", []);
 
     const { getActiveSession } = await app.restartApp("2027-01-11T07:00:00Z");
 
-    expect(getActiveSession()).toMatchObject({ challengeType: "password", difficulty: "easy" });
+    expect(getActiveSession()).toMatchObject({
+      challengeType: "password",
+      difficulty: "easy",
+    });
   });
 });
 
@@ -43,7 +61,10 @@ describe("Stop", () => {
 
     const { getActiveSession } = await app.restartApp("2027-01-11T07:00:10Z");
 
-    expect(getActiveSession()).toMatchObject({ state: "paused", pausedUntil: "2027-01-11T07:00:30.000Z" });
+    expect(getActiveSession()).toMatchObject({
+      state: "paused",
+      pausedUntil: "2027-01-11T07:00:30.000Z",
+    });
   });
 
   it("counts each press made while the app was killed", async () => {
@@ -55,7 +76,10 @@ describe("Stop", () => {
 
     const { getActiveSession } = await app.restartApp();
 
-    expect(getActiveSession()).toMatchObject({ state: "paused", pauseCount: 2 });
+    expect(getActiveSession()).toMatchObject({
+      state: "paused",
+      pauseCount: 2,
+    });
   });
 });
 
@@ -78,14 +102,17 @@ describe("solving", () => {
   it.each([
     [29_999, false],
     [30_000, true],
-  ])("%i ms after the last of several quick inputs, audible is %s", async (elapsedMs, expected) => {
-    const app = await launchSolving();
-    await sendInputs(app, 5, 100);
+  ])(
+    "%i ms after the last of several quick inputs, audible is %s",
+    async (elapsedMs, expected) => {
+      const app = await launchSolving();
+      await sendInputs(app, 5, 100);
 
-    await app.advanceBy(elapsedMs);
+      await app.advanceBy(elapsedMs);
 
-    expect(app.phone.scheduler.isAudible()).toBe(expected);
-  });
+      expect(app.phone.scheduler.isAudible()).toBe(expected);
+    },
+  );
 
   it("makes one sound call a second for continuous input", async () => {
     const app = await launchSolving();
@@ -130,7 +157,9 @@ describe("solving", () => {
 
   it("repeats a dismissal that the system rejected", async () => {
     const app = await launchSolving();
-    jest.spyOn(app.phone.systemAlarms, "dismissOccurrence").mockRejectedValueOnce(new Error("busy"));
+    jest
+      .spyOn(app.phone.systemAlarms, "dismissOccurrence")
+      .mockRejectedValueOnce(new Error("busy"));
 
     await app.solveChallenge();
     await app.advanceBy(5000);
@@ -140,27 +169,39 @@ describe("solving", () => {
 });
 
 describe("overlapping alarms", () => {
-  const alarms = [buildAlarm({ id: "alarm-b", minute: 1, ringtoneId: "klaxon" }), buildAlarm()];
+  const alarms = [
+    buildAlarm({ id: "alarm-b", minute: 1, ringtoneId: "klaxon" }),
+    buildAlarm(),
+  ];
 
   it.each([
     ["pauseRinging", "ringing"],
     ["startSolving", "solving"],
-  ])("leave the first session, after %s, in %s", async (commandName, expectedState) => {
-    const app = await launchRinging({ alarms });
-    await app.advanceBy(50_000);
-    await app.commands[commandName]();
+  ])(
+    "leave the first session, after %s, in %s",
+    async (commandName, expectedState) => {
+      const app = await launchRinging({ alarms });
+      await app.advanceBy(50_000);
+      await app.commands[commandName]();
 
-    await app.advanceBy(10_000);
+      await app.advanceBy(10_000);
 
-    expect(app.getActiveSession()).toMatchObject({ alarmId: "alarm-a", state: expectedState });
-  });
+      expect(app.getActiveSession()).toMatchObject({
+        alarmId: "alarm-a",
+        state: expectedState,
+      });
+    },
+  );
 
   it("queue by fire time when both are found at launch", async () => {
     const app = await launchServices(createTestPhone({ alarms }));
 
     const { getState } = await app.restartApp("2027-01-11T07:05:00Z");
 
-    expect(getState().ringSessions).toMatchObject([{ alarmId: "alarm-a" }, { alarmId: "alarm-b" }]);
+    expect(getState().ringSessions).toMatchObject([
+      { alarmId: "alarm-a" },
+      { alarmId: "alarm-b" },
+    ]);
   });
 
   it("play only the first tone", async () => {
@@ -176,8 +217,14 @@ describe("overlapping alarms", () => {
     await app.advanceBy(60_000);
     const { id } = app.getActiveSession();
 
-    await Promise.all([app.commands.completeChallenge(id), app.commands.completeChallenge(id)]);
+    await Promise.all([
+      app.commands.completeChallenge(id),
+      app.commands.completeChallenge(id),
+    ]);
 
-    expect(app.getActiveSession()).toMatchObject({ alarmId: "alarm-b", state: "ringing" });
+    expect(app.getActiveSession()).toMatchObject({
+      alarmId: "alarm-b",
+      state: "ringing",
+    });
   });
 });

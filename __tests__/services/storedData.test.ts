@@ -27,7 +27,12 @@ describe("an unreadable value", () => {
 
 describe("a failed read", () => {
   async function launchWithFailingReads() {
-    const app = await launchServices(createTestPhone({ isPro: true, alarms: [buildAlarm({ challengeType: "math" })] }));
+    const app = await launchServices(
+      createTestPhone({
+        isPro: true,
+        alarms: [buildAlarm({ challengeType: "math" })],
+      }),
+    );
     app.phone.storage.failsReads = true;
     app.phone.storage.writes.length = 0;
     return app.restartApp();
@@ -44,7 +49,10 @@ describe("a failed read", () => {
 
     await app.advanceTo("2027-01-11T07:00:00Z");
 
-    expect(app.getActiveSession()).toMatchObject({ state: "ringing", challengeType: "password" });
+    expect(app.getActiveSession()).toMatchObject({
+      state: "ringing",
+      challengeType: "password",
+    });
   });
 
   it("leaves storage alone through a whole session", async () => {
@@ -73,19 +81,24 @@ describe("a failed write", () => {
     const app = await launchServices();
     app.phone.storage.failsWrites = true;
 
-    await expect(app.commands.saveAlarm("alarm-a", buildDraft())).rejects.toMatchObject({ code: "storageFailed" });
+    await expect(
+      app.commands.saveAlarm("alarm-a", buildDraft()),
+    ).rejects.toMatchObject({ code: "storageFailed" });
 
     expect(app.getState().alarms).toEqual([]);
   });
 
-  it.each(["pauseRinging", "startSolving"])("does not keep %s from muting the sound", async (commandName) => {
-    const app = await launchRinging();
-    app.phone.storage.failsWrites = true;
+  it.each(["pauseRinging", "startSolving"])(
+    "does not keep %s from muting the sound",
+    async (commandName) => {
+      const app = await launchRinging();
+      app.phone.storage.failsWrites = true;
 
-    await app.commands[commandName]();
+      await app.commands[commandName]();
 
-    expect(app.phone.scheduler.isAudible()).toBe(false);
-  });
+      expect(app.phone.scheduler.isAudible()).toBe(false);
+    },
+  );
 
   it("does not undo a solve at the next launch", async () => {
     const app = await launchRinging();
@@ -105,13 +118,19 @@ describe("a failed write", () => {
     app.phone.storage.failsWrites = false;
     await app.advanceBy(5000);
 
-    expect(app.phone.storage.readField("ringSessions")).toMatchObject([{ state: "dismissed" }]);
+    expect(app.phone.storage.readField("ringSessions")).toMatchObject([
+      { state: "dismissed" },
+    ]);
   });
 });
 
 it("keeps the newest 365 dismissed sessions", async () => {
   const ringSessions = Array.from({ length: 365 }, (_, index) =>
-    buildSession({ id: `session-${index}`, state: "dismissed", firedAt: "2026-01-01T07:00:00Z" }),
+    buildSession({
+      id: `session-${index}`,
+      state: "dismissed",
+      firedAt: "2026-01-01T07:00:00Z",
+    }),
   );
   const app = await launchRinging({ ringSessions });
 

@@ -30,18 +30,30 @@ it.each([
   ["solving", "success", 0, "dismissed"],
   ["dismissed", "stop", 0, "dismissed"],
   ["dismissed", "tick", 60_000, "dismissed"],
-] as const)("takes %s on %s after %i ms to %s", (state, event, elapsedMs, expectedState) => {
-  expect(reduceRingSession(SESSIONS[state], event, NOW_MS + elapsedMs).state).toBe(expectedState);
-});
+] as const)(
+  "takes %s on %s after %i ms to %s",
+  (state, event, elapsedMs, expectedState) => {
+    expect(
+      reduceRingSession(SESSIONS[state], event, NOW_MS + elapsedMs).state,
+    ).toBe(expectedState);
+  },
+);
 
 it("counts a Stop and pauses for 30 s", () => {
-  expect(SESSIONS.paused).toMatchObject({ pauseCount: 1, pausedUntil: "2027-01-11T07:00:30.000Z" });
+  expect(SESSIONS.paused).toMatchObject({
+    pauseCount: 1,
+    pausedUntil: "2027-01-11T07:00:30.000Z",
+  });
 });
 
 it("ignores Stop while paused", () => {
-  expect(reduceRingSession(SESSIONS.paused, "stop", NOW_MS + 10_000)).toBe(SESSIONS.paused);
+  expect(reduceRingSession(SESSIONS.paused, "stop", NOW_MS + 10_000)).toBe(
+    SESSIONS.paused,
+  );
 });
 
 it("keeps the time of the first Solve", () => {
-  expect(reduceRingSession(SOLVING, "solve", NOW_MS + 60_000).firstSolveAt).toBe("2027-01-11T07:00:00.000Z");
+  expect(
+    reduceRingSession(SOLVING, "solve", NOW_MS + 60_000).firstSolveAt,
+  ).toBe("2027-01-11T07:00:00.000Z");
 });

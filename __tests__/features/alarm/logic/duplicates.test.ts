@@ -10,7 +10,12 @@ it.each([
   [{}, { repeatDays: [1] }, true],
   [{}, { repeatDays: [2] }, false],
 ])("on Monday morning, %j duplicating %j is %s", (first, second, expected) => {
-  const isDuplicate = hasDuplicate(buildDraft(first), [buildDraft(second)], Date.parse(START_TIME), new FakeTimeZone("Europe/London"));
+  const isDuplicate = hasDuplicate(
+    buildDraft(first),
+    [buildDraft(second)],
+    Date.parse(START_TIME),
+    new FakeTimeZone("Europe/London"),
+  );
 
   expect(isDuplicate).toBe(expected);
 });

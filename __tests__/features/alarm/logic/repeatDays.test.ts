@@ -1,4 +1,7 @@
-import { formatRepeatDays, toggleWeekday } from "../../../../src/features/alarm/logic/repeatDays";
+import {
+  formatRepeatDays,
+  toggleWeekday,
+} from "../../../../src/features/alarm/logic/repeatDays";
 
 it.each([
   [[], "Once"],

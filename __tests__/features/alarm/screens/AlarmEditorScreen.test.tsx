@@ -5,7 +5,12 @@ import { WHEEL_ITEM_HEIGHT } from "../../../../src/features/alarm/components/edi
 import { selectWheelItem, typeName } from "../../../../test/alarmScreens";
 import { buildAlarm } from "../../../../test/builders";
 import { createTestPhone } from "../../../../test/createTestPhone";
-import { advanceBy, advanceTo, pressControl, renderApp } from "../../../../test/renderApp";
+import {
+  advanceBy,
+  advanceTo,
+  pressControl,
+  renderApp,
+} from "../../../../test/renderApp";
 import { pressSystemBack, setAppState } from "../../../../test/systemEvents";
 import { typePhrase } from "../../../../test/typePhrase";
 
@@ -25,15 +30,20 @@ describe("the form", () => {
   it("shows the days from Monday", async () => {
     await openNewAlarm();
 
-    expect(screen.getByLabelText("Repeat days")).toHaveTextContent("MonTueWedThuFriSatSun");
+    expect(screen.getByLabelText("Repeat days")).toHaveTextContent(
+      "MonTueWedThuFriSatSun",
+    );
   });
 
   it("follows a scroll of the wheel in Rings in", async () => {
     await openNewAlarm();
 
-    fireEvent.scroll(within(screen.getByLabelText("Minute")).UNSAFE_getByType(ScrollView), {
-      nativeEvent: { contentOffset: { y: 20 * WHEEL_ITEM_HEIGHT } },
-    });
+    fireEvent.scroll(
+      within(screen.getByLabelText("Minute")).UNSAFE_getByType(ScrollView),
+      {
+        nativeEvent: { contentOffset: { y: 20 * WHEEL_ITEM_HEIGHT } },
+      },
+    );
 
     expect(screen.getByText("Rings in 1 h 20 min")).toBeVisible();
   });
@@ -41,13 +51,20 @@ describe("the form", () => {
   it.each([
     ["increment", "01"],
     ["decrement", "59"],
-  ])("moves the minute on the %s action to %s", async (actionName, expectedText) => {
-    await openNewAlarm();
+  ])(
+    "moves the minute on the %s action to %s",
+    async (actionName, expectedText) => {
+      await openNewAlarm();
 
-    fireEvent(screen.getByLabelText("Minute"), "accessibilityAction", { nativeEvent: { actionName } });
+      fireEvent(screen.getByLabelText("Minute"), "accessibilityAction", {
+        nativeEvent: { actionName },
+      });
 
-    expect(screen.getByRole("adjustable", { name: "Minute" })).toHaveAccessibilityValue({ text: expectedText });
-  });
+      expect(
+        screen.getByRole("adjustable", { name: "Minute" }),
+      ).toHaveAccessibilityValue({ text: expectedText });
+    },
+  );
 
   it("turns the alarm on when its time changes", async () => {
     await openSavedAlarm(buildAlarm({ enabled: false }));
@@ -62,13 +79,17 @@ describe("the form", () => {
 
     typeName("W".repeat(41));
 
-    expect(screen.getByRole("alert")).toHaveTextContent(/at most 40 characters/);
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      /at most 40 characters/,
+    );
   });
 
   it("warns of a duplicate", async () => {
     await openNewAlarm(createTestPhone({ alarms: [buildAlarm()] }));
 
-    expect(screen.getByRole("alert")).toHaveTextContent(/already have an alarm/);
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      /already have an alarm/,
+    );
   });
 });
 
@@ -84,7 +105,9 @@ describe("Save", () => {
   });
 
   it("offers no test once one has been solved", async () => {
-    await openNewAlarm(createTestPhone({ settings: { firstAlarmTested: true } }));
+    await openNewAlarm(
+      createTestPhone({ settings: { firstAlarmTested: true } }),
+    );
 
     await pressControl("Save");
 
@@ -101,19 +124,27 @@ describe("Save", () => {
 
   it.each([
     [/Couldn't save/, (phone) => (phone.storage.failsWrites = true)],
-    [/refused to schedule/, (phone) => (phone.scheduler.state.maxEntryCount = 0)],
-  ])("shows %s and keeps the draft on that failure", async (expectedText, injectFault) => {
-    injectFault(await openNewAlarm());
-    typeName("Gym");
+    [
+      /refused to schedule/,
+      (phone) => (phone.scheduler.state.maxEntryCount = 0),
+    ],
+  ])(
+    "shows %s and keeps the draft on that failure",
+    async (expectedText, injectFault) => {
+      injectFault(await openNewAlarm());
+      typeName("Gym");
 
-    await pressControl("Save");
+      await pressControl("Save");
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Gym");
-  });
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+      expect(screen.getByLabelText("Name")).toHaveDisplayValue("Gym");
+    },
+  );
 
   it("refuses the 101st alarm", async () => {
-    const alarms = Array.from({ length: 100 }, (_, index) => buildAlarm({ id: `alarm-${index}` }));
+    const alarms = Array.from({ length: 100 }, (_, index) =>
+      buildAlarm({ id: `alarm-${index}` }),
+    );
     await openNewAlarm(createTestPhone({ alarms }));
 
     await pressControl("Save");
@@ -158,14 +189,17 @@ describe("Back with unsaved changes", () => {
 it.each([
   ["Cancel", 1],
   ["Delete alarm", 0],
-])("answering Delete with %s leaves %i alarms", async (answer, expectedCount) => {
-  const { storage } = await openSavedAlarm();
-  await pressControl("Delete");
+])(
+  "answering Delete with %s leaves %i alarms",
+  async (answer, expectedCount) => {
+    const { storage } = await openSavedAlarm();
+    await pressControl("Delete");
 
-  await pressControl(answer);
+    await pressControl(answer);
 
-  expect(storage.readField("alarms")).toHaveLength(expectedCount);
-});
+    expect(storage.readField("alarms")).toHaveLength(expectedCount);
+  },
+);
 
 it("returns to the draft after a solved test", async () => {
   await openNewAlarm();
@@ -211,7 +245,9 @@ describe("More options", () => {
 
     await pressControl("Wake-up check", "switch");
 
-    expect(screen.getByRole("switch", { name: "Wake-up check" })).not.toBeChecked();
+    expect(
+      screen.getByRole("switch", { name: "Wake-up check" }),
+    ).not.toBeChecked();
   });
 });
 
@@ -228,11 +264,16 @@ describe("the Ringtone Picker", () => {
     expect(phone.ringtonePlayer.playingFile).toBe("tone_klaxon.wav");
   });
 
-  it.each(["Belfry", "Shuffle"])("returns to the editor with %s", async (title) => {
-    await pressControl(title, "radio");
+  it.each(["Belfry", "Shuffle"])(
+    "returns to the editor with %s",
+    async (title) => {
+      await pressControl(title, "radio");
 
-    expect(screen.getByRole("button", { name: /^Ringtone/ })).toHaveTextContent(title, { exact: false });
-  });
+      expect(
+        screen.getByRole("button", { name: /^Ringtone/ }),
+      ).toHaveTextContent(title, { exact: false });
+    },
+  );
 
   it.each([
     ["Stop preview", () => pressControl("Stop preview")],

@@ -4,21 +4,33 @@ import { TileSwitch } from "../../../../src/components/TileSwitch";
 import { swipeRow } from "../../../../test/alarmScreens";
 import { buildAlarm, EVERY_DAY } from "../../../../test/builders";
 import { createTestPhone } from "../../../../test/createTestPhone";
-import { advanceBy, advanceTo, pressControl, renderApp } from "../../../../test/renderApp";
+import {
+  advanceBy,
+  advanceTo,
+  pressControl,
+  renderApp,
+} from "../../../../test/renderApp";
 import { tapWidget } from "../../../../test/systemEvents";
 
-const ALARMS = [buildAlarm({ id: "alarm-b", hour: 21, name: "" }), buildAlarm({ repeatDays: EVERY_DAY })];
+const ALARMS = [
+  buildAlarm({ id: "alarm-b", hour: 21, name: "" }),
+  buildAlarm({ repeatDays: EVERY_DAY }),
+];
 
 function createPhoneWithAlarms() {
   return createTestPhone({ alarms: ALARMS });
 }
 
 /** A row that renders gives its switch a new props object. */
-async function countRowRenders(runAction: () => Promise<void>): Promise<number> {
-  const listSwitchProps = () => screen.UNSAFE_getAllByType(TileSwitch).map(({ props }) => props);
+async function countRowRenders(
+  runAction: () => Promise<void>,
+): Promise<number> {
+  const listSwitchProps = () =>
+    screen.UNSAFE_getAllByType(TileSwitch).map(({ props }) => props);
   const previousProps = listSwitchProps();
   await runAction();
-  return listSwitchProps().filter((props) => !previousProps.includes(props)).length;
+  return listSwitchProps().filter((props) => !previousProps.includes(props))
+    .length;
 }
 
 describe("with two alarms", () => {
@@ -29,7 +41,11 @@ describe("with two alarms", () => {
   });
 
   it("sorts the rows by time and calls an unnamed one Alarm", () => {
-    expect(screen.getAllByRole("switch").map(({ props }) => props.accessibilityLabel)).toEqual(["Work, 07:00", "Alarm, 21:00"]);
+    expect(
+      screen
+        .getAllByRole("switch")
+        .map(({ props }) => props.accessibilityLabel),
+    ).toEqual(["Work, 07:00", "Alarm, 21:00"]);
   });
 
   it("shows no notice", () => {
@@ -47,7 +63,9 @@ describe("with two alarms", () => {
   });
 
   it("renders one row for a toggle", async () => {
-    expect(await countRowRenders(() => pressControl("Work, 07:00", "switch"))).toBe(1);
+    expect(
+      await countRowRenders(() => pressControl("Work, 07:00", "switch")),
+    ).toBe(1);
   });
 
   it("counts down to the other alarm when one is switched off", async () => {
@@ -84,8 +102,12 @@ describe("with two alarms", () => {
   it("stores and cancels a delete at once", async () => {
     await swipeRow("alarm-a");
 
-    expect(phone.storage.readField("alarms")).toMatchObject([{ id: "alarm-b" }]);
-    expect(phone.scheduler.state.entries).toMatchObject([{ alarmId: "alarm-b" }]);
+    expect(phone.storage.readField("alarms")).toMatchObject([
+      { id: "alarm-b" },
+    ]);
+    expect(phone.scheduler.state.entries).toMatchObject([
+      { alarmId: "alarm-b" },
+    ]);
   });
 
   it("deletes nothing on a short swipe", async () => {
@@ -95,7 +117,9 @@ describe("with two alarms", () => {
   });
 
   it("deletes through the accessibility action", async () => {
-    fireEvent(screen.getByLabelText(/^07:00, Work/), "accessibilityAction", { nativeEvent: { actionName: "delete" } });
+    fireEvent(screen.getByLabelText(/^07:00, Work/), "accessibilityAction", {
+      nativeEvent: { actionName: "delete" },
+    });
     await advanceBy(0);
 
     expect(screen.queryByText("Work")).toBeNull();
@@ -168,12 +192,20 @@ describe("an alarm that the system refused", () => {
 
 describe("a missed alarm", () => {
   beforeEach(async () => {
-    const alarm = buildAlarm({ name: "{{time}} $t(common.back)", systemAlarmIds: ["system:alarm-a"] });
-    await renderApp(createTestPhone({ now: "2027-01-11T09:00:00Z", alarms: [alarm] }));
+    const alarm = buildAlarm({
+      name: "{{time}} $t(common.back)",
+      systemAlarmIds: ["system:alarm-a"],
+    });
+    await renderApp(
+      createTestPhone({ now: "2027-01-11T09:00:00Z", alarms: [alarm] }),
+    );
   });
 
   it("is reported at launch, with its name as plain text", () => {
-    expect(screen.getByRole("alert")).toHaveTextContent("“{{time}} $t(common.back)” didn't ring on Mon 11 Jan at 07:00.", { exact: false });
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      "“{{time}} $t(common.back)” didn't ring on Mon 11 Jan at 07:00.",
+      { exact: false },
+    );
   });
 
   it("is no longer reported after Close", async () => {
@@ -219,7 +251,9 @@ describe("a failed read", () => {
   });
 
   it("shows an error instead of an empty list", () => {
-    expect(screen.getByRole("heading")).toHaveTextContent("Couldn't load your alarms");
+    expect(screen.getByRole("heading")).toHaveTextContent(
+      "Couldn't load your alarms",
+    );
   });
 
   it("recovers on Retry", async () => {

@@ -6,7 +6,9 @@ import { advanceBy, pressControl, renderApp } from "../../../../test/renderApp";
 import { typePhrase } from "../../../../test/typePhrase";
 
 async function openPicker(isPro = false) {
-  const phone = await renderApp(createTestPhone({ isPro, alarms: [buildAlarm()] }));
+  const phone = await renderApp(
+    createTestPhone({ isPro, alarms: [buildAlarm()] }),
+  );
   await pressControl(/^07:00, Work/);
   await pressControl(/^Challenge/);
   return phone;
@@ -82,6 +84,8 @@ describe("Practice", () => {
   it("leaves the alarm scheduled after a solve", async () => {
     await typePhrase();
 
-    expect(phone.scheduler.getWidgetSnapshot().nextFireAt).toBe("2027-01-11T07:00:00.000Z");
+    expect(phone.scheduler.getWidgetSnapshot().nextFireAt).toBe(
+      "2027-01-11T07:00:00.000Z",
+    );
   });
 });

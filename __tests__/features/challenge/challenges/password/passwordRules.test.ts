@@ -17,9 +17,14 @@ it.each([
   ["easy", 1],
   ["medium", 2],
   ["hard", 3],
-] as const)("draws, on %s, %i distinct words even from a constant source", (difficulty, expectedCount) => {
-  expect(new Set(passwordRules.createState(difficulty, () => 0).words).size).toBe(expectedCount);
-});
+] as const)(
+  "draws, on %s, %i distinct words even from a constant source",
+  (difficulty, expectedCount) => {
+    expect(
+      new Set(passwordRules.createState(difficulty, () => 0).words).size,
+    ).toBe(expectedCount);
+  },
+);
 
 it.each([
   ["LAR", 3],
@@ -27,9 +32,20 @@ it.each([
   ["LXXA", 2],
   ["LARKSONG", 8],
 ])("counts %s as %i letters of LARK SONG", (letters, expectedCount) => {
-  const initialState = { words: ["LARK", "SONG"], typedCount: 0, errorCount: 0, queuedWords: [] };
+  const initialState = {
+    words: ["LARK", "SONG"],
+    typedCount: 0,
+    errorCount: 0,
+    queuedWords: [],
+  };
 
-  const state = [...letters].reduce((current, letter) => passwordRules.applyAction(current, { letter }, random), initialState);
+  const state = [...letters].reduce(
+    (current, letter) => passwordRules.applyAction(current, { letter }, random),
+    initialState,
+  );
 
-  expect(passwordRules.getProgress(state)).toEqual({ currentValue: expectedCount, targetValue: 8 });
+  expect(passwordRules.getProgress(state)).toEqual({
+    currentValue: expectedCount,
+    targetValue: 8,
+  });
 });
