@@ -35,6 +35,7 @@ interface ExpectedTarget {
   podFontNames: string[];
   ringtonePaths: string[];
   extensionNames: string[];
+  libraryPaths: string[];
 }
 
 function listExpectedTargets(): ExpectedTarget[] {
@@ -45,6 +46,11 @@ function listExpectedTargets(): ExpectedTarget[] {
       podFontNames: ["MaterialDesignIcons.ttf"],
       ringtonePaths: RINGTONES.map(({ file }) => `assets/ringtones/${file}`),
       extensionNames: ["PuzzlarkWidget.appex"],
+      libraryPaths: [
+        "libPods-Puzzlark.a",
+        // react-native-sound 0.13.0 uses this framework, and its podspec does not link it.
+        "System/Library/Frameworks/AVFoundation.framework",
+      ],
     },
     {
       directory: WIDGET_DIRECTORY,
@@ -55,6 +61,7 @@ function listExpectedTargets(): ExpectedTarget[] {
       podFontNames: [],
       ringtonePaths: [],
       extensionNames: [],
+      libraryPaths: [],
     },
   ];
 }
@@ -92,8 +99,7 @@ function listTargetProblems(
   objects: ProjectObjects,
   target: ExpectedTarget,
 ): string[] {
-  const { directory, fontPaths, podFontNames, ringtonePaths, extensionNames } =
-    target;
+  const { directory, fontPaths, podFontNames, ringtonePaths } = target;
   const targetName = path.basename(directory);
   const assetPaths = [...fontPaths, ...ringtonePaths];
   const expectedPathsByPhase = {
@@ -105,7 +111,8 @@ function listTargetProblems(
       ...listProjectFiles([".xcassets", ".xcprivacy"], [directory]),
       ...assetPaths,
     ],
-    PBXCopyFilesBuildPhase: extensionNames,
+    PBXCopyFilesBuildPhase: target.extensionNames,
+    PBXFrameworksBuildPhase: target.libraryPaths,
   };
   return [
     ...Object.entries(expectedPathsByPhase).flatMap(
@@ -130,7 +137,7 @@ function listTargetProblems(
   ];
 }
 
-/** Checks that each target builds exactly its own sources, resources and extensions. */
+/** Checks that each target builds exactly its own sources, resources, extensions and libraries. */
 export function checkTargetMembership(): string {
   const project = parse(
     readFileSync("ios/Puzzlark.xcodeproj/project.pbxproj", "utf8"),
