@@ -10,6 +10,10 @@ import {
 } from "./projectFiles";
 
 const APP_INFO_PATH = `${APP_DIRECTORY}/Info.plist`;
+const APP_ENTITLEMENTS_PATH = `${APP_DIRECTORY}/Puzzlark.entitlements`;
+/** Without it, a Focus hides the wake-up reminder. */
+const TIME_SENSITIVE_KEY =
+  "com.apple.developer.usernotifications.time-sensitive";
 const REQUIRED_APP_KEYS = [
   "NSAlarmKitUsageDescription",
   "NSMotionUsageDescription",
@@ -34,6 +38,15 @@ export function readPlistStrings(filePath: string, key: string): string[] {
     .filter((line) => line !== "");
 }
 
+function readPlistBoolean(filePath: string, key: string): boolean {
+  return (
+    evaluateXpath(
+      filePath,
+      `name(//key[.="${key}"]/following-sibling::*[1])`,
+    ) === "true"
+  );
+}
+
 function listSwiftMatches(directory: string, pattern: RegExp): string[] {
   return listProjectFiles([".swift"], [directory]).flatMap(
     (filePath) => readFileSync(filePath, "utf8").match(pattern) ?? [],
@@ -53,6 +66,9 @@ export function checkPropertyLists(): string {
     ...REQUIRED_APP_KEYS.filter(
       (key) => readPlistStrings(APP_INFO_PATH, key).length === 0,
     ).map((key) => `${APP_INFO_PATH} lacks ${key}`),
+    ...(readPlistBoolean(APP_ENTITLEMENTS_PATH, TIME_SENSITIVE_KEY)
+      ? []
+      : [`${APP_ENTITLEMENTS_PATH} lacks ${TIME_SENSITIVE_KEY}`]),
     ...listProjectFiles([".entitlements"]).flatMap((filePath) =>
       listDifferences(
         filePath,
