@@ -27,7 +27,7 @@ export interface Spec extends TurboModule {
   /** Resolves with the value of `key` in UserDefaults. An absent one is null or undefined. */
   readAdapterState(key: string): Promise<string | null>;
   writeAdapterState(key: string, valueJson: string): Promise<void>;
-  /** Stores `WidgetOccurrence[]` and reloads the widget, unless that value is already stored. */
+  /** Stores `WidgetOccurrence[]` and reloads the widget. */
   writeWidgetSnapshot(snapshotJson: string): Promise<void>;
   /** Follows an AlarmKit update, an intent, and a change of the clock or the zone. */
   readonly onAlarmsChanged: CodegenTypes.EventEmitter<void>;
