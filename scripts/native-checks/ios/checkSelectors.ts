@@ -45,10 +45,12 @@ function getSelector(source: string): string {
 function listServiceProblems(
   adapterSource: string,
   serviceName: string,
+  specSignatures: string[],
 ): string[] {
-  const declaredSelectors = listSignatures(
-    getBlock(adapterSource, `@interface ${serviceName}`),
-  ).map(getSelector);
+  const declaredSelectors = [
+    ...specSignatures,
+    ...listSignatures(getBlock(adapterSource, `@interface ${serviceName}`)),
+  ].map(getSelector);
   const calledSelectors = (
     adapterSource.match(/(?<=\[_service )[^\]^]+/g) ?? []
   ).map(getSelector);
@@ -74,6 +76,9 @@ function listModuleProblems(
 ): string[] {
   const source = readProjectFile(`${className}.mm`);
   const implementation = getBlock(source, `@implementation ${className}`);
+  const specSignatures = listSignatures(
+    getBlock(header, `@protocol ${moduleName}Spec`),
+  );
   const serviceNames =
     source.match(/(?<=@interface )\w+(?= : NSObject)/g) ?? [];
   return [
@@ -82,7 +87,7 @@ function listModuleProblems(
       listSignatures(implementation).filter(
         (signature) => !LIFECYCLE_SELECTORS.includes(getSelector(signature)),
       ),
-      listSignatures(getBlock(header, `@protocol ${moduleName}Spec`)),
+      specSignatures,
     ),
     ...listDifferences(
       className,
@@ -92,7 +97,7 @@ function listModuleProblems(
       ) ?? [],
     ),
     ...serviceNames.flatMap((serviceName) =>
-      listServiceProblems(source, serviceName),
+      listServiceProblems(source, serviceName, specSignatures),
     ),
   ];
 }
