@@ -19,6 +19,7 @@ class IosAlarmDevice implements AlarmDevice {
   readonly alarmKit: FakeAlarmKit;
   readonly userDefaults = new Map<string, string>();
   settingsOpenCount = 0;
+  isIdleTimerDisabled = false;
   private readonly intentHandler: FakeIntentHandler;
   private process: FakeAppProcess | null = null;
   private delayedTasks: { runAtMs: number; task: () => void }[] = [];
@@ -59,6 +60,7 @@ class IosAlarmDevice implements AlarmDevice {
   terminateApp() {
     this.process?.terminateProcess();
     this.process = null;
+    this.isIdleTimerDisabled = false;
   }
 
   setAppForeground(isForeground: boolean) {
@@ -229,6 +231,9 @@ class IosAlarmDevice implements AlarmDevice {
       writeAdapterState: (key: string, valueJson: string) => {
         this.userDefaults.set(key, valueJson);
         this.mutationCount += 1;
+      },
+      setIdleTimerDisabled: (isDisabled: boolean) => {
+        this.isIdleTimerDisabled = isDisabled;
       },
       writeWidgetSnapshot: (snapshotJson: string) => {
         if (snapshotJson !== this.widgetSnapshotJson) {

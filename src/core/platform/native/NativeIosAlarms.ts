@@ -29,6 +29,8 @@ export interface Spec extends TurboModule {
   writeAdapterState(key: string, valueJson: string): Promise<void>;
   /** Stores `WidgetOccurrence[]` and reloads the widget. */
   writeWidgetSnapshot(snapshotJson: string): Promise<void>;
+  /** While `isDisabled` is true, Auto-Lock does not turn off the display over the app. */
+  setIdleTimerDisabled(isDisabled: boolean): Promise<void>;
   /** Follows an AlarmKit update, an intent, and a change of the clock or the zone. */
   readonly onAlarmsChanged: CodegenTypes.EventEmitter<void>;
 }

@@ -57,6 +57,20 @@ describe("permission", () => {
   });
 });
 
+describe("idle timer", () => {
+  beforeEach(() => driver.startRinging());
+
+  it("is disabled while an occurrence is open", () => {
+    expect(driver.device.isIdleTimerDisabled).toBe(true);
+  });
+
+  it("is enabled after the dismissal", async () => {
+    await driver.dismissFirstOccurrence();
+
+    expect(driver.device.isIdleTimerDisabled).toBe(false);
+  });
+});
+
 describe("native calls", () => {
   it("changes nothing at a relaunch with the same schedule", async () => {
     await driver.systemAlarms.replaceSchedule([buildLocalTimeEntry()]);

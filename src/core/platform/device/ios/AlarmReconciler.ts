@@ -57,6 +57,7 @@ export class AlarmReconciler {
   private widgetSnapshotJson: string | null = null;
   private refireAtMs: number | null = null;
   private hasAppStateChanged = true;
+  private isIdleTimerDisabled = false;
   private isReconcileRequested = false;
   private cancelTimeout: Unsubscribe | null = null;
 
@@ -191,6 +192,7 @@ export class AlarmReconciler {
     await this.writeWidgetSnapshot(
       isAuthorized ? schedulePlan.widgetSnapshotJson : EMPTY_LIST_JSON,
     );
+    await this.setIdleTimerDisabled(state.openOccurrences.length > 0);
     return { state, schedulePlan, refusedIds };
   }
 
@@ -235,6 +237,13 @@ export class AlarmReconciler {
     if (snapshotJson !== this.widgetSnapshotJson) {
       await this.options.nativeModule.writeWidgetSnapshot(snapshotJson);
       this.widgetSnapshotJson = snapshotJson;
+    }
+  }
+
+  private async setIdleTimerDisabled(isDisabled: boolean): Promise<void> {
+    if (isDisabled !== this.isIdleTimerDisabled) {
+      await this.options.nativeModule.setIdleTimerDisabled(isDisabled);
+      this.isIdleTimerDisabled = isDisabled;
     }
   }
 
