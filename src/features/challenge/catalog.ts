@@ -7,6 +7,7 @@ import { BreakoutDrawing } from "./challenges/breakout/BreakoutDrawing";
 import { FlappyDrawing } from "./challenges/flappy/FlappyDrawing";
 import { G2048Drawing } from "./challenges/g2048/G2048Drawing";
 import { LinesDrawing } from "./challenges/lines/LinesDrawing";
+import { mathChallenge } from "./challenges/math/mathChallenge";
 import { MathDrawing } from "./challenges/math/MathDrawing";
 import { MinesweeperDrawing } from "./challenges/minesweeper/MinesweeperDrawing";
 import { passwordChallenge } from "./challenges/password/passwordChallenge";
@@ -37,6 +38,7 @@ export const CHALLENGE_CATALOG: Record<ChallengeType, CatalogEntry> = {
     icon: "calculator-variant",
     hue: hues.blue,
     supportsScreenReader: true,
+    getDefinition: () => mathChallenge,
   },
   password: {
     getDrawing: () => PasswordDrawing,
