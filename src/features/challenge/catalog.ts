@@ -12,6 +12,7 @@ import { MathDrawing } from "./challenges/math/MathDrawing";
 import { MinesweeperDrawing } from "./challenges/minesweeper/MinesweeperDrawing";
 import { passwordChallenge } from "./challenges/password/passwordChallenge";
 import { PasswordDrawing } from "./challenges/password/PasswordDrawing";
+import { shakeChallenge } from "./challenges/shake/shakeChallenge";
 import { ShakeDrawing } from "./challenges/shake/ShakeDrawing";
 import { SnakeDrawing } from "./challenges/snake/SnakeDrawing";
 import { SudokuDrawing } from "./challenges/sudoku/SudokuDrawing";
@@ -52,6 +53,7 @@ export const CHALLENGE_CATALOG: Record<ChallengeType, CatalogEntry> = {
     icon: "vibrate",
     hue: hues.rose,
     supportsScreenReader: true,
+    getDefinition: () => shakeChallenge,
   },
   g2048: {
     getDrawing: () => G2048Drawing,
