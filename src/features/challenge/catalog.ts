@@ -17,6 +17,7 @@ import { ShakeDrawing } from "./challenges/shake/ShakeDrawing";
 import { SnakeDrawing } from "./challenges/snake/SnakeDrawing";
 import { SudokuDrawing } from "./challenges/sudoku/SudokuDrawing";
 import { TetrisDrawing } from "./challenges/tetris/TetrisDrawing";
+import { ticTacToeChallenge } from "./challenges/ticTacToe/ticTacToeChallenge";
 import { TicTacToeDrawing } from "./challenges/ticTacToe/TicTacToeDrawing";
 import type { ChallengeDefinition } from "./contract";
 
@@ -108,6 +109,7 @@ export const CHALLENGE_CATALOG: Record<ChallengeType, CatalogEntry> = {
     icon: "pound",
     hue: hues.lime,
     supportsScreenReader: true,
+    getDefinition: () => ticTacToeChallenge,
   },
   minesweeper: {
     getDrawing: () => MinesweeperDrawing,
