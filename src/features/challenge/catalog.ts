@@ -15,6 +15,7 @@ import { PasswordDrawing } from "./challenges/password/PasswordDrawing";
 import { shakeChallenge } from "./challenges/shake/shakeChallenge";
 import { ShakeDrawing } from "./challenges/shake/ShakeDrawing";
 import { SnakeDrawing } from "./challenges/snake/SnakeDrawing";
+import { sudokuChallenge } from "./challenges/sudoku/sudokuChallenge";
 import { SudokuDrawing } from "./challenges/sudoku/SudokuDrawing";
 import { TetrisDrawing } from "./challenges/tetris/TetrisDrawing";
 import { ticTacToeChallenge } from "./challenges/ticTacToe/ticTacToeChallenge";
@@ -73,6 +74,7 @@ export const CHALLENGE_CATALOG: Record<ChallengeType, CatalogEntry> = {
     icon: "grid",
     hue: hues.slate,
     supportsScreenReader: true,
+    getDefinition: () => sudokuChallenge,
   },
   breakout: {
     getDrawing: () => BreakoutDrawing,
