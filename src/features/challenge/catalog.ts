@@ -9,6 +9,7 @@ import { G2048Drawing } from "./challenges/g2048/G2048Drawing";
 import { LinesDrawing } from "./challenges/lines/LinesDrawing";
 import { mathChallenge } from "./challenges/math/mathChallenge";
 import { MathDrawing } from "./challenges/math/MathDrawing";
+import { minesweeperChallenge } from "./challenges/minesweeper/minesweeperChallenge";
 import { MinesweeperDrawing } from "./challenges/minesweeper/MinesweeperDrawing";
 import { passwordChallenge } from "./challenges/password/passwordChallenge";
 import { PasswordDrawing } from "./challenges/password/PasswordDrawing";
@@ -118,5 +119,6 @@ export const CHALLENGE_CATALOG: Record<ChallengeType, CatalogEntry> = {
     icon: "mine",
     hue: hues.sand,
     supportsScreenReader: true,
+    getDefinition: () => minesweeperChallenge,
   },
 };
