@@ -2,7 +2,10 @@ import { createStore } from "jotai";
 
 import { createSeededRandom } from "../dev/fakes/seededRandom";
 import type { ChallengeRules } from "../src/features/challenge/contract";
-import { createChallengeRunner } from "../src/features/challenge/logic/challengeRunner";
+import {
+  createChallengeRunner,
+  STEP_MS,
+} from "../src/features/challenge/logic/challengeRunner";
 import type { Difficulty } from "../src/models/Challenge";
 
 interface RealTimeRunOptions {
@@ -72,4 +75,18 @@ export function playRealTimeRound<State, Action>(
     }
   }
   return { ...run.getRound(), inputLog, durationMs: nowMs };
+}
+
+/** Returns `initialState` after `durationMs` of fixed steps, with no input and no restart. */
+export function advanceState<State, Action>(
+  rules: ChallengeRules<State, Action>,
+  initialState: State,
+  durationMs: number,
+): State {
+  const random = createSeededRandom(1);
+  let state = initialState;
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) {
+    state = rules.advanceTime(state, STEP_MS, random);
+  }
+  return state;
 }

@@ -3,7 +3,9 @@ import type { ComponentType } from "react";
 import type { ChallengeType } from "../../models/Challenge";
 import { type Hue, hues } from "../../theme/palette";
 import { BlockBlastDrawing } from "./challenges/blockBlast/BlockBlastDrawing";
+import { breakoutChallenge } from "./challenges/breakout/breakoutChallenge";
 import { BreakoutDrawing } from "./challenges/breakout/BreakoutDrawing";
+import { flappyChallenge } from "./challenges/flappy/flappyChallenge";
 import { FlappyDrawing } from "./challenges/flappy/FlappyDrawing";
 import { G2048Drawing } from "./challenges/g2048/G2048Drawing";
 import { LinesDrawing } from "./challenges/lines/LinesDrawing";
@@ -82,6 +84,7 @@ export const CHALLENGE_CATALOG: Record<ChallengeType, CatalogEntry> = {
     icon: "wall",
     hue: hues.coral,
     supportsScreenReader: false,
+    getDefinition: () => breakoutChallenge,
   },
   tetris: {
     getDrawing: () => TetrisDrawing,
@@ -94,6 +97,7 @@ export const CHALLENGE_CATALOG: Record<ChallengeType, CatalogEntry> = {
     icon: "bird",
     hue: hues.sky,
     supportsScreenReader: false,
+    getDefinition: () => flappyChallenge,
   },
   snake: {
     getDrawing: () => SnakeDrawing,
