@@ -76,6 +76,7 @@ export interface Spec extends TurboModule {
   pressStop(): Promise<AlarmStatus>;
   resumeSound(): Promise<AlarmStatus>;
   dismissOccurrence(occurrenceId: string): Promise<AlarmStatus>;
+  /** On a locked phone, resolves when the Lock Screen covers the app. */
   leaveLockScreen(): Promise<void>;
   getPermissionStatus(): Promise<"notDetermined" | "granted" | "denied">;
   /** Android does not reveal whether the notification prompt was shown, so the app stores it. */
