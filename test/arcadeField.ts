@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 import { getAnimatedStyle } from "react-native-reanimated";
+import Svg from "react-native-svg";
 
 /** Puts a finger on the arcade field, and returns the gesture's controller. */
 export function touchField() {
@@ -29,10 +30,11 @@ export function getSpriteTransform(testID: string) {
   return Object.assign({}, ...getAnimatedStyle(sprite).transform);
 }
 
-/** Returns the props of every native SVG element, with the current value of any animated props. */
+/** Returns the props of every element in an `Svg`, with the current value of any animated props. */
 export function getSvgProps() {
-  return screen.root
-    .findAll(({ type }) => typeof type === "string" && type.startsWith("RNSVG"))
+  return screen
+    .UNSAFE_getAllByType(Svg)
+    .flatMap((svg) => svg.findAll(() => true))
     .map(({ props }) => ({
       ...props,
       ...props.jestAnimatedProps?.value,
