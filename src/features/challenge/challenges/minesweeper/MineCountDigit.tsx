@@ -2,19 +2,18 @@ import { StyleSheet, Text } from "react-native";
 
 import { fontFamilies } from "../../../../theme/fonts";
 import { hues } from "../../../../theme/palette";
-import { useAppTheme } from "../../../../theme/theme";
+import { type AppTheme, useAppTheme } from "../../../../theme/theme";
 
-/** The hues of the counts 1 to 8. */
-const COUNT_HUES = [
-  hues.blue,
-  hues.green,
-  hues.coral,
-  hues.violet,
-  hues.orange,
-  hues.teal,
-  hues.rose,
-  hues.slate,
-];
+/** Returns the colours of the counts 1 to 4. A higher count uses the text colour. */
+function getCountColors({ colors, dark }: AppTheme): string[] {
+  const shade = dark ? "face" : "edge";
+  return [
+    hues.blue[shade],
+    colors.success,
+    hues.coral[shade],
+    hues.violet[shade],
+  ];
+}
 
 interface MineCountDigitProps {
   adjacentMineCount: number;
@@ -25,16 +24,14 @@ export function MineCountDigit({
   adjacentMineCount,
   cellSize,
 }: MineCountDigitProps) {
-  const { dark } = useAppTheme();
-  const hue = COUNT_HUES[adjacentMineCount - 1];
+  const theme = useAppTheme();
+  const color =
+    getCountColors(theme)[adjacentMineCount - 1] ?? theme.colors.onSurface;
 
   return (
     <Text
       allowFontScaling={false}
-      style={[
-        styles.digit,
-        { color: dark ? hue.face : hue.edge, fontSize: cellSize * 0.7 },
-      ]}
+      style={[styles.digit, { color, fontSize: cellSize * 0.7 }]}
     >
       {adjacentMineCount}
     </Text>

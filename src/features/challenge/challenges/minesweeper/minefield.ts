@@ -14,13 +14,13 @@ export function createNeighborIndexes(sideLength: number): number[][] {
       cellIndex,
       sideLength,
     );
-    const lastRow = Math.min(rowIndex + 1, sideLength - 1);
-    const lastColumn = Math.min(columnIndex + 1, sideLength - 1);
+    const lastRowIndex = Math.min(rowIndex + 1, sideLength - 1);
+    const lastColumnIndex = Math.min(columnIndex + 1, sideLength - 1);
     const indexes = [];
-    for (let row = Math.max(rowIndex - 1, 0); row <= lastRow; row++) {
+    for (let row = Math.max(rowIndex - 1, 0); row <= lastRowIndex; row++) {
       for (
         let column = Math.max(columnIndex - 1, 0);
-        column <= lastColumn;
+        column <= lastColumnIndex;
         column++
       ) {
         if (row !== rowIndex || column !== columnIndex) {

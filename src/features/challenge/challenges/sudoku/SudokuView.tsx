@@ -1,3 +1,4 @@
+import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radii } from "../../../../theme/spacing";
@@ -11,14 +12,18 @@ import type { SudokuAction, SudokuState } from "./sudokuRules";
 
 const CELL_GAP = 1.5;
 /** Added to `CELL_GAP` around each box. */
-const BOX_GAP = 3.5;
+const BOX_GAP = 4.5;
+const DIVIDER_WIDTH = 2;
+/** The rows and columns that have a divider before them. */
+const DIVIDER_INDEXES = [BOX_LENGTH, 2 * BOX_LENGTH];
 
 export function SudokuView({
   stateAtom,
   onAction,
 }: ChallengeViewProps<SudokuState, SudokuAction>) {
   const { colors, dark } = useAppTheme();
-  const backgroundColor = dark ? colors.background : colors.keyEdge;
+  const backgroundColor = dark ? colors.background : colors.board;
+  const dividerStyle = { backgroundColor: colors.secondary };
 
   function renderBoard(boardWidth: number) {
     const cellPitch =
@@ -35,6 +40,20 @@ export function SudokuView({
           { width: boardWidth, height: boardWidth, backgroundColor },
         ]}
       >
+        {DIVIDER_INDEXES.map((index) => {
+          const offset =
+            getOffset(index) - (BOX_GAP + CELL_GAP + DIVIDER_WIDTH) / 2;
+          return (
+            <Fragment key={index}>
+              <View
+                style={[styles.rowDivider, dividerStyle, { top: offset }]}
+              />
+              <View
+                style={[styles.columnDivider, dividerStyle, { left: offset }]}
+              />
+            </Fragment>
+          );
+        })}
         {CELL_POSITIONS.map(({ rowIndex, columnIndex }, cellIndex) => (
           <SudokuCell
             key={cellIndex}
@@ -60,4 +79,16 @@ export function SudokuView({
 
 const styles = StyleSheet.create({
   board: { borderRadius: radii.tile },
+  rowDivider: {
+    position: "absolute",
+    left: BOX_GAP,
+    right: BOX_GAP,
+    height: DIVIDER_WIDTH,
+  },
+  columnDivider: {
+    position: "absolute",
+    top: BOX_GAP,
+    bottom: BOX_GAP,
+    width: DIVIDER_WIDTH,
+  },
 });

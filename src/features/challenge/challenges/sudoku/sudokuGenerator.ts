@@ -50,6 +50,10 @@ function createGrid(): Grid {
   return { cells, units };
 }
 
+function getDigit({ digitBit }: Cell): number {
+  return 32 - Math.clz32(digitBit);
+}
+
 function getCandidateMask({ row, column, box }: Cell): number {
   return ALL_DIGITS_MASK & ~(row.usedMask | column.usedMask | box.usedMask);
 }
@@ -201,7 +205,7 @@ export function generateSudoku(
     const emptyCells = new Set(removeDigits(grid, emptyCount, random));
     if (emptyCells.size === emptyCount) {
       return grid.cells.map((cell) =>
-        emptyCells.has(cell) ? EMPTY_DIGIT : 32 - Math.clz32(cell.digitBit),
+        emptyCells.has(cell) ? EMPTY_DIGIT : getDigit(cell),
       );
     }
   }
