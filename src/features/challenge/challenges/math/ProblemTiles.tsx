@@ -4,12 +4,12 @@ import { fontFamilies } from "../../../../theme/fonts";
 import { hues } from "../../../../theme/palette";
 import { useAppTheme } from "../../../../theme/theme";
 import { PieceTile } from "../../components/PieceTile";
-import type { MathProblem } from "./mathProblem";
+import type { ArithmeticProblem } from "./arithmeticProblem";
 
 const OPERATOR_SYMBOLS = { add: "+", subtract: "−", multiply: "×" };
 
 interface ProblemTilesProps {
-  problem: MathProblem;
+  problem: ArithmeticProblem;
   tileSize: number;
 }
 

@@ -10,8 +10,8 @@ import { MinesweeperCell } from "./MinesweeperCell";
 import { MinesweeperControls } from "./MinesweeperControls";
 import type { MinesweeperAction, MinesweeperState } from "./minesweeperRules";
 
-const CELL_GAP = 2;
-const BOARD_PADDING = spacing.xs;
+const CELL_SPACING = 2;
+const BOARD_INSET = spacing.xs;
 
 export function MinesweeperView({
   stateAtom,
@@ -22,13 +22,13 @@ export function MinesweeperView({
 
   function renderBoard(boardWidth: number) {
     const cellSize =
-      (boardWidth - 2 * BOARD_PADDING + CELL_GAP) / sideLength - CELL_GAP;
+      (boardWidth - 2 * BOARD_INSET + CELL_SPACING) / sideLength - CELL_SPACING;
     return (
       <View style={[styles.board, { backgroundColor: colors.board }]}>
         <CellGrid
           rowCount={sideLength}
           columnCount={sideLength}
-          gap={CELL_GAP}
+          gap={CELL_SPACING}
           renderCell={(cellIndex) => (
             <MinesweeperCell
               key={cellIndex}
@@ -53,5 +53,5 @@ export function MinesweeperView({
 }
 
 const styles = StyleSheet.create({
-  board: { padding: BOARD_PADDING, borderRadius: radii.cell + BOARD_PADDING },
+  board: { padding: BOARD_INSET, borderRadius: radii.cell + BOARD_INSET },
 });

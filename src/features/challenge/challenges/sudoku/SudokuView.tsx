@@ -10,9 +10,9 @@ import { BOX_LENGTH, CELL_POSITIONS, SIDE_LENGTH } from "./sudokuGrid";
 import { SudokuKeypad } from "./SudokuKeypad";
 import type { SudokuAction, SudokuState } from "./sudokuRules";
 
-const CELL_GAP = 1.5;
-/** Added to `CELL_GAP` around each box. */
-const BOX_GAP = 4.5;
+const CELL_SPACING = 1.5;
+/** Added to `CELL_SPACING` around each box. */
+const BOX_SPACING = 4.5;
 const DIVIDER_WIDTH = 2;
 /** The rows and columns that have a divider before them. */
 const DIVIDER_INDEXES = [BOX_LENGTH, 2 * BOX_LENGTH];
@@ -27,11 +27,12 @@ export function SudokuView({
 
   function renderBoard(boardWidth: number) {
     const cellPitch =
-      (boardWidth - CELL_GAP - (BOX_LENGTH + 1) * BOX_GAP) / SIDE_LENGTH;
+      (boardWidth - CELL_SPACING - (BOX_LENGTH + 1) * BOX_SPACING) /
+      SIDE_LENGTH;
     const getOffset = (index: number) =>
-      CELL_GAP +
+      CELL_SPACING +
       index * cellPitch +
-      (Math.floor(index / BOX_LENGTH) + 1) * BOX_GAP;
+      (Math.floor(index / BOX_LENGTH) + 1) * BOX_SPACING;
 
     return (
       <View
@@ -42,7 +43,7 @@ export function SudokuView({
       >
         {DIVIDER_INDEXES.map((index) => {
           const offset =
-            getOffset(index) - (BOX_GAP + CELL_GAP + DIVIDER_WIDTH) / 2;
+            getOffset(index) - (BOX_SPACING + CELL_SPACING + DIVIDER_WIDTH) / 2;
           return (
             <Fragment key={index}>
               <View
@@ -61,7 +62,7 @@ export function SudokuView({
             cellIndex={cellIndex}
             left={getOffset(columnIndex)}
             top={getOffset(rowIndex)}
-            size={cellPitch - CELL_GAP}
+            size={cellPitch - CELL_SPACING}
             onAction={onAction}
           />
         ))}
@@ -81,14 +82,14 @@ const styles = StyleSheet.create({
   board: { borderRadius: radii.tile },
   rowDivider: {
     position: "absolute",
-    left: BOX_GAP,
-    right: BOX_GAP,
+    left: BOX_SPACING,
+    right: BOX_SPACING,
     height: DIVIDER_WIDTH,
   },
   columnDivider: {
     position: "absolute",
-    top: BOX_GAP,
-    bottom: BOX_GAP,
+    top: BOX_SPACING,
+    bottom: BOX_SPACING,
     width: DIVIDER_WIDTH,
   },
 });

@@ -110,8 +110,8 @@ function addCandidates({ row, column, box }: Cell, mask: number): void {
   box.candidateMask |= mask;
 }
 
-/** Places each naked and hidden single of one pass, and returns the cells that stay empty. */
-function placeSingles(emptyCells: Cell[], units: Unit[]): Cell[] {
+/** Fills each naked and hidden single of one pass, and returns the cells that stay empty. */
+function fillSingles(emptyCells: Cell[], units: Unit[]): Cell[] {
   units.forEach(clearCandidates);
   const ambiguousCells = emptyCells.filter((cell) => {
     const candidateMask = getCandidateMask(cell);
@@ -148,7 +148,7 @@ function isDeducible(
   let previousCount;
   do {
     previousCount = remainingCells.length;
-    remainingCells = placeSingles(remainingCells, units);
+    remainingCells = fillSingles(remainingCells, units);
   } while (
     remainingCells.length < previousCount &&
     remainingCells.includes(targetCell)

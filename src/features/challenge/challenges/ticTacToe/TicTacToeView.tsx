@@ -10,7 +10,7 @@ import { SIDE_LENGTH } from "./ticTacToeBoard";
 import { TicTacToeCell } from "./TicTacToeCell";
 import type { TicTacToeAction, TicTacToeState } from "./ticTacToeRules";
 
-const CELL_GAP = spacing.sm;
+const CELL_SPACING = spacing.sm;
 
 export function TicTacToeView({
   stateAtom,
@@ -19,13 +19,13 @@ export function TicTacToeView({
   const { colors } = useAppTheme();
 
   function renderBoard(boardWidth: number) {
-    const cellSize = (boardWidth - CELL_GAP) / SIDE_LENGTH - CELL_GAP;
+    const cellSize = (boardWidth - CELL_SPACING) / SIDE_LENGTH - CELL_SPACING;
     return (
       <View style={[styles.board, { backgroundColor: colors.board }]}>
         <CellGrid
           rowCount={SIDE_LENGTH}
           columnCount={SIDE_LENGTH}
-          gap={CELL_GAP}
+          gap={CELL_SPACING}
           renderCell={(cellIndex) => (
             <TicTacToeCell
               key={cellIndex}
@@ -49,5 +49,5 @@ export function TicTacToeView({
 }
 
 const styles = StyleSheet.create({
-  board: { padding: CELL_GAP, borderRadius: radii.card },
+  board: { padding: CELL_SPACING, borderRadius: radii.card },
 });

@@ -4,7 +4,7 @@ import {
   getEmptyIndexes,
   hasLine,
   type Mark,
-  placeMark,
+  setMark,
 } from "./ticTacToeBoard";
 
 const WIN_SCORE = 1;
@@ -38,7 +38,7 @@ function computeScore(
   const nextMark = mark === "X" ? "O" : "X";
   let score = WIN_SCORE;
   for (const cellIndex of getEmptyIndexes(board)) {
-    const nextBoard = placeMark(board, cellIndex, nextMark);
+    const nextBoard = setMark(board, cellIndex, nextMark);
     score = Math.min(score, -getScore(nextBoard, nextMark, scoreCache));
     if (score === LOSS_SCORE) {
       break;
@@ -51,7 +51,7 @@ function getOptimalReplies(board: Board): number[] {
   const scoreCache = new Map<string, number>();
   const emptyIndexes = getEmptyIndexes(board);
   const scores = emptyIndexes.map((cellIndex) =>
-    getScore(placeMark(board, cellIndex, "O"), "O", scoreCache),
+    getScore(setMark(board, cellIndex, "O"), "O", scoreCache),
   );
   const bestScore = Math.max(...scores);
   return emptyIndexes.filter(
@@ -61,7 +61,7 @@ function getOptimalReplies(board: Board): number[] {
 
 function getWinningIndexes(board: Board, mark: Mark): number[] {
   return getEmptyIndexes(board).filter((cellIndex) =>
-    hasLine(placeMark(board, cellIndex, mark), mark),
+    hasLine(setMark(board, cellIndex, mark), mark),
   );
 }
 

@@ -22,7 +22,7 @@ export function getEmptyIndexes(board: Board): number[] {
   return CELL_INDEXES.filter((cellIndex) => board[cellIndex] === null);
 }
 
-export function placeMark(board: Board, cellIndex: number, mark: Mark): Board {
+export function setMark(board: Board, cellIndex: number, mark: Mark): Board {
   const nextBoard = board.slice();
   nextBoard[cellIndex] = mark;
   return nextBoard;

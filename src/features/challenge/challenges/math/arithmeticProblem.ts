@@ -13,7 +13,7 @@ const OPERAND_RANGES: Record<
 const MIN_MULTIPLIER = 2;
 const MAX_MULTIPLIER = 9;
 
-export interface MathProblem {
+export interface ArithmeticProblem {
   leftOperand: number;
   operator: "add" | "subtract" | "multiply";
   rightOperand: number;
@@ -23,7 +23,7 @@ export function getAnswer({
   leftOperand,
   operator,
   rightOperand,
-}: MathProblem): number {
+}: ArithmeticProblem): number {
   switch (operator) {
     case "add":
       return leftOperand + rightOperand;
@@ -41,9 +41,9 @@ export function getAnswer({
 export function generateProblem(
   difficulty: Difficulty,
   problemIndex: number,
-  previousProblem: MathProblem | null,
+  previousProblem: ArithmeticProblem | null,
   random: RandomSource,
-): MathProblem {
+): ArithmeticProblem {
   const { minOperand, maxOperand } = OPERAND_RANGES[difficulty];
   const randomOperand = getRandomInteger(
     minOperand + 1,
