@@ -17,6 +17,7 @@ import { passwordChallenge } from "./challenges/password/passwordChallenge";
 import { PasswordDrawing } from "./challenges/password/PasswordDrawing";
 import { shakeChallenge } from "./challenges/shake/shakeChallenge";
 import { ShakeDrawing } from "./challenges/shake/ShakeDrawing";
+import { snakeChallenge } from "./challenges/snake/snakeChallenge";
 import { SnakeDrawing } from "./challenges/snake/SnakeDrawing";
 import { sudokuChallenge } from "./challenges/sudoku/sudokuChallenge";
 import { SudokuDrawing } from "./challenges/sudoku/SudokuDrawing";
@@ -104,6 +105,7 @@ export const CHALLENGE_CATALOG: Record<ChallengeType, CatalogEntry> = {
     icon: "snake",
     hue: hues.green,
     supportsScreenReader: false,
+    getDefinition: () => snakeChallenge,
   },
   lines: {
     getDrawing: () => LinesDrawing,

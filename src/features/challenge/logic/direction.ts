@@ -1,4 +1,5 @@
-export type Direction = "up" | "right" | "down" | "left";
+export const DIRECTIONS = ["up", "right", "down", "left"] as const;
+export type Direction = (typeof DIRECTIONS)[number];
 
 /** Returns the direction of the longer component of a movement. `deltaY` grows downward. */
 export function getDirection(deltaX: number, deltaY: number): Direction {
