@@ -21,6 +21,7 @@ import { snakeChallenge } from "./challenges/snake/snakeChallenge";
 import { SnakeDrawing } from "./challenges/snake/SnakeDrawing";
 import { sudokuChallenge } from "./challenges/sudoku/sudokuChallenge";
 import { SudokuDrawing } from "./challenges/sudoku/SudokuDrawing";
+import { tetrisChallenge } from "./challenges/tetris/tetrisChallenge";
 import { TetrisDrawing } from "./challenges/tetris/TetrisDrawing";
 import { ticTacToeChallenge } from "./challenges/ticTacToe/ticTacToeChallenge";
 import { TicTacToeDrawing } from "./challenges/ticTacToe/TicTacToeDrawing";
@@ -92,6 +93,7 @@ export const CHALLENGE_CATALOG: Record<ChallengeType, CatalogEntry> = {
     icon: "view-dashboard-variant",
     hue: hues.orchid,
     supportsScreenReader: false,
+    getDefinition: () => tetrisChallenge,
   },
   flappy: {
     getDrawing: () => FlappyDrawing,
