@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { assertNoProblems, type Platform, runCommand } from "../nativeCheck";
@@ -10,10 +10,18 @@ interface CliConfig {
   dependencies: Partial<Record<string, { platforms: PlatformConfigs }>>;
 }
 
+/** The entry in a package's root directory that marks native code. */
+const NATIVE_ENTRY_PATTERNS: Record<Platform, RegExp> = {
+  android: /^android$/,
+  ios: /\.podspec$/,
+};
+
 function listNativePackageNames(platform: Platform): string[] {
   const { dependencies } = JSON.parse(readFileSync("package.json", "utf8"));
   return Object.keys(dependencies).filter((packageName) =>
-    existsSync(path.join("node_modules", packageName, platform)),
+    readdirSync(path.join("node_modules", packageName)).some((entryName) =>
+      NATIVE_ENTRY_PATTERNS[platform].test(entryName),
+    ),
   );
 }
 
