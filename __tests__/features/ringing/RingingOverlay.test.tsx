@@ -3,12 +3,21 @@ import { act, screen } from "@testing-library/react-native";
 import { mathRules } from "../../../src/features/challenge/challenges/math/mathRules";
 import { buildAlarm } from "../../../test/builders";
 import { createTestPhone } from "../../../test/createTestPhone";
-import { advanceBy, advanceTo, pressControl, renderApp, renderRingingApp, restartApp } from "../../../test/renderApp";
+import {
+  advanceBy,
+  advanceTo,
+  pressControl,
+  renderApp,
+  renderRingingApp,
+  restartApp,
+} from "../../../test/renderApp";
 import { pressSystemBack, setAppState } from "../../../test/systemEvents";
 import { readPhraseLetters, typePhrase } from "../../../test/typePhrase";
 
 function listButtonNames(): string[] {
-  return screen.getAllByRole("button").map(({ props }) => props.accessibilityLabel);
+  return screen
+    .getAllByRole("button")
+    .map(({ props }) => props.accessibilityLabel);
 }
 
 describe("the Ringing Screen", () => {
@@ -80,7 +89,9 @@ describe("Challenge Run after one correct letter", () => {
 
     await pressControl("Solve to turn off");
 
-    expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 1 });
+    expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({
+      now: 1,
+    });
   });
 });
 
@@ -88,7 +99,9 @@ describe("after a solve", () => {
   let phone;
 
   beforeEach(async () => {
-    phone = await renderRingingApp({ alarms: [buildAlarm({ wakeUpCheckEnabled: true })] });
+    phone = await renderRingingApp({
+      alarms: [buildAlarm({ wakeUpCheckEnabled: true })],
+    });
     await pressControl("Solve to turn off");
     await typePhrase();
   });
@@ -98,6 +111,8 @@ describe("after a solve", () => {
   });
 
   it("leaves the Lock Screen when it returns to the list", async () => {
+    phone.systemAlarms.lockScreenExitCount = 0;
+
     await advanceBy(4000);
 
     expect(phone.systemAlarms.lockScreenExitCount).toBe(1);
@@ -114,10 +129,14 @@ describe("after a solve", () => {
 });
 
 describe("Type words instead", () => {
-  const isOffered = () => screen.queryByLabelText("Type words instead") !== null;
+  const isOffered = () =>
+    screen.queryByLabelText("Type words instead") !== null;
 
   async function openChallenge(challengeType) {
-    const phone = await renderRingingApp({ isPro: true, alarms: [buildAlarm({ challengeType })] });
+    const phone = await renderRingingApp({
+      isPro: true,
+      alarms: [buildAlarm({ challengeType })],
+    });
     await pressControl("Solve to turn off");
     return phone;
   }
@@ -125,13 +144,16 @@ describe("Type words instead", () => {
   it.each([
     [599_999, false],
     [600_000, true],
-  ])("%i ms after the first Solve, offered is %s", async (elapsedMs, expected) => {
-    await openChallenge("math");
+  ])(
+    "%i ms after the first Solve, offered is %s",
+    async (elapsedMs, expected) => {
+      await openChallenge("math");
 
-    await advanceBy(elapsedMs);
+      await advanceBy(elapsedMs);
 
-    expect(isOffered()).toBe(expected);
-  });
+      expect(isOffered()).toBe(expected);
+    },
+  );
 
   it("is offered on the Ringing Screen 10 minutes after a Solve in an earlier process", async () => {
     await openChallenge("math");
@@ -139,7 +161,11 @@ describe("Type words instead", () => {
 
     await advanceBy(600_000);
 
-    expect(listButtonNames()).toEqual(["Stop", "Solve to turn off", "Type words instead"]);
+    expect(listButtonNames()).toEqual([
+      "Stop",
+      "Solve to turn off",
+      "Type words instead",
+    ]);
   });
 
   it("is offered on a sensor error", async () => {
@@ -161,29 +187,35 @@ describe("Type words instead", () => {
   it.each([
     ["snake", true],
     ["math", false],
-  ])("with a screen reader and %s, offered is %s", async (challengeType, expected) => {
-    const { screenReader } = await openChallenge(challengeType);
+  ])(
+    "with a screen reader and %s, offered is %s",
+    async (challengeType, expected) => {
+      const { screenReader } = await openChallenge(challengeType);
 
-    act(() => screenReader.setEnabled(true));
+      act(() => screenReader.setEnabled(true));
 
-    expect(isOffered()).toBe(expected);
-  });
+      expect(isOffered()).toBe(expected);
+    },
+  );
 
   it.each([
     [4, "solving"],
     [5, "dismissed"],
-  ])("after %i words leaves the session %s and the alarm's challenge unchanged", async (wordCount, expectedState) => {
-    const { storage } = await openChallenge("shake");
-    await advanceBy(3000);
-    await pressControl("Type words instead");
+  ])(
+    "after %i words leaves the session %s and the alarm's challenge unchanged",
+    async (wordCount, expectedState) => {
+      const { storage } = await openChallenge("shake");
+      await advanceBy(3000);
+      await pressControl("Type words instead");
 
-    for (let index = 0; index < wordCount; index++) {
-      await typePhrase();
-    }
+      for (let index = 0; index < wordCount; index++) {
+        await typePhrase();
+      }
 
-    expect(storage.readField("ringSessions")[0].state).toBe(expectedState);
-    expect(storage.readField("alarms")[0].challengeType).toBe("shake");
-  });
+      expect(storage.readField("ringSessions")[0].state).toBe(expectedState);
+      expect(storage.readField("alarms")[0].challengeType).toBe("shake");
+    },
+  );
 
   describe("when the challenge throws", () => {
     const error = new Error("Injected failure");

@@ -29,11 +29,22 @@ export function RingingOverlay({ children }: RingingOverlayProps) {
   const isCovered =
     activeSession !== null || solvedSession !== null || isWakeUpPromptDue;
 
-  // A launch into a ring does not mount `children`. Once mounted they stay, and keep their state.
-  const [hasMountedChildren, setHasMountedChildren] = useState(!isCovered);
-  if (!isCovered && !hasMountedChildren) {
-    setHasMountedChildren(true);
-  }
+  const [hasMountedChildren, setHasMountedChildren] = useState(false);
+
+  const leaveLockScreen = useCallback(
+    () =>
+      systemAlarms
+        .leaveLockScreen()
+        .catch((error) => crashReporter.record(error)),
+    [crashReporter, systemAlarms],
+  );
+
+  // `children` first mount uncovered and off the Lock Screen. Then they stay, and keep their state.
+  useEffect(() => {
+    if (!isCovered && !hasMountedChildren) {
+      void leaveLockScreen().then(() => setHasMountedChildren(true));
+    }
+  }, [hasMountedChildren, isCovered, leaveLockScreen]);
 
   useEffect(() => {
     if (isCovered) {
@@ -47,11 +58,9 @@ export function RingingOverlay({ children }: RingingOverlayProps) {
   }
 
   const handleGoodMorningClose = useCallback(async () => {
-    await systemAlarms
-      .leaveLockScreen()
-      .catch((error) => crashReporter.record(error));
+    await leaveLockScreen();
     setSolvedSession(null);
-  }, [crashReporter, systemAlarms]);
+  }, [leaveLockScreen]);
 
   function renderScreen() {
     if (activeSession !== null) {
