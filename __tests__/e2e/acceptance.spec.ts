@@ -2,17 +2,29 @@ import { expect, type Page } from "@playwright/test";
 
 import type { Alarm } from "../../src/models/Alarm";
 import { buildAlarm, buildEntitlement, START_TIME } from "../../test/builders";
-import { clickPanelControl, getButton, getSoundStatus, openPreview, test, typePhrase } from "../../test/e2e/previewPage";
+import {
+  clickPanelControl,
+  getButton,
+  getSoundStatus,
+  openPreview,
+  test,
+  typePhrase,
+} from "../../test/e2e/previewPage";
 import { dragFinger, getCenter } from "../../test/e2e/touchInput";
 
 test.beforeEach(({ page }) => page.clock.install({ time: START_TIME }));
 
 function readStoredSessions(page: Page) {
-  return page.evaluate(() => JSON.parse(localStorage.getItem("puzzlark:ringSessions")).data);
+  return page.evaluate(
+    () => JSON.parse(localStorage.getItem("puzzlark:ringSessions")).data,
+  );
 }
 
 async function openChallengeRun(page: Page, overrides: Partial<Alarm> = {}) {
-  await openPreview(page, { alarms: [buildAlarm(overrides)], entitlement: buildEntitlement() });
+  await openPreview(page, {
+    alarms: [buildAlarm(overrides)],
+    entitlement: buildEntitlement(),
+  });
   await getButton(page, "Add alarm").waitFor();
   await page.clock.fastForward("01:00:00");
   await getButton(page, "Solve to turn off").tap();
@@ -23,7 +35,9 @@ test("1. Empty start", async ({ page }) => {
   await openPreview(page);
 
   await expect(page.getByText("No alarms yet")).toBeVisible();
-  await expect(page.getByRole("group", { name: "Widget" })).toContainText("No alarm set");
+  await expect(page.getByRole("group", { name: "Widget" })).toContainText(
+    "No alarm set",
+  );
 });
 
 test("2. Create an alarm", async ({ page }) => {
@@ -38,8 +52,12 @@ test("2. Create an alarm", async ({ page }) => {
   await getButton(page, "Save").tap();
   await getButton(page, "Not now").tap();
 
-  await expect(getButton(page, "07:30, Work, Mon–Fri, Password · 1 word")).toBeVisible();
-  await expect(page.getByRole("timer")).toContainText(/1 h \d\d minToday, 07:30/);
+  await expect(
+    getButton(page, "07:30, Work, Mon–Fri, Password · 1 word"),
+  ).toBeVisible();
+  await expect(page.getByRole("timer")).toContainText(
+    /1 h \d\d minToday, 07:30/,
+  );
 });
 
 test("3. Stop is only a pause", async ({ page }) => {
@@ -63,7 +81,9 @@ test("4. Password dismisses", async ({ page }) => {
   await typePhrase(page);
 
   await expect(page.getByRole("switch")).not.toBeChecked();
-  expect(await readStoredSessions(page)).toMatchObject([{ state: "dismissed" }]);
+  expect(await readStoredSessions(page)).toMatchObject([
+    { state: "dismissed" },
+  ]);
 });
 
 test("5. A wrong key does not advance", async ({ page }) => {
@@ -74,7 +94,10 @@ test("5. A wrong key does not advance", async ({ page }) => {
   await getButton(page, "X").tap();
 
   await expect(page.getByText(/^Wrong letter/)).toBeVisible();
-  await expect(page.getByRole("progressbar")).toHaveAttribute("aria-valuenow", "0");
+  await expect(page.getByRole("progressbar")).toHaveAttribute(
+    "aria-valuenow",
+    "0",
+  );
 });
 
 test("6. The sound resumes after 30 s without input", async ({ page }) => {
@@ -103,7 +126,9 @@ test("10. Shake dismisses", async ({ page }) => {
     await clickPanelControl(page, "Shake the phone");
   }
 
-  await expect.poll(() => readStoredSessions(page)).toMatchObject([{ state: "dismissed" }]);
+  await expect
+    .poll(() => readStoredSessions(page))
+    .toMatchObject([{ state: "dismissed" }]);
 });
 
 test("11. Delete with undo", async ({ page }) => {
@@ -115,5 +140,7 @@ test("11. Delete with undo", async ({ page }) => {
   await getButton(page, "Undo").tap();
 
   await expect(row).toBeVisible();
-  await expect(page.getByRole("group", { name: "Widget" })).toContainText("2027-01-11T07:00");
+  await expect(page.getByRole("group", { name: "Widget" })).toContainText(
+    "2027-01-11T07:00",
+  );
 });
