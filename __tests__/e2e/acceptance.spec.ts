@@ -28,6 +28,7 @@ async function openChallengeRun(page: Page, overrides: Partial<Alarm> = {}) {
   await getButton(page, "Add alarm").waitFor();
   await page.clock.fastForward("01:00:00");
   await getButton(page, "Solve to turn off").tap();
+  await page.getByRole("progressbar").waitFor();
   await expect(getSoundStatus(page)).toHaveText("silent");
 }
 
