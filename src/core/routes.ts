@@ -16,6 +16,8 @@ export type RouteParams = {
   Paywall: { option?: ChallengeOption };
   Settings: undefined;
   DeliveryChecks: undefined;
+  Privacy: undefined;
+  OpenSource: undefined;
   Mornings: undefined;
 };
 

@@ -13,6 +13,11 @@ import { RingtonePickerScreen } from "../features/alarm/screens/RingtonePickerSc
 import { ChallengePickerScreen } from "../features/challenge/screens/ChallengePickerScreen";
 import { PracticeScreen } from "../features/challenge/screens/PracticeScreen";
 import { MorningsScreen } from "../features/history/screens/MorningsScreen";
+import { PaywallScreen } from "../features/purchase/screens/PaywallScreen";
+import { DeliveryChecksScreen } from "../features/settings/screens/DeliveryChecksScreen";
+import { OpenSourceScreen } from "../features/settings/screens/OpenSourceScreen";
+import { PreferencesScreen } from "../features/settings/screens/PreferencesScreen";
+import { PrivacyScreen } from "../features/settings/screens/PrivacyScreen";
 import { useAppTheme } from "../theme/theme";
 import { useWidgetLink } from "./useWidgetLink";
 
@@ -58,6 +63,14 @@ export function AppNavigator() {
           // The back swipe would take a game's swipes.
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+        <Stack.Screen name="Settings" getComponent={() => PreferencesScreen} />
+        <Stack.Screen
+          name="DeliveryChecks"
+          getComponent={() => DeliveryChecksScreen}
+        />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen name="OpenSource" getComponent={() => OpenSourceScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
