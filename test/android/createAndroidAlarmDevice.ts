@@ -83,6 +83,7 @@ export class AndroidAlarmDevice implements AlarmDevice {
   notifyTimeChange(): void {
     if (this.system.bootState !== "off") {
       this.coordinator.handleBroadcast();
+      this.handleStateChange();
     }
   }
 
