@@ -8,75 +8,18 @@ import {
 import { toIsoString } from "../../models/timestamp";
 import type { FiredOccurrence } from "../platform/systemAlarms";
 import type { UpdateContext } from "../stateUpdate";
-import { getScheduledMs } from "../time/occurrences";
 import { createRingSession } from "./createRingSession";
-import { applyAlarmDismissal, applySessionDismissal } from "./dismissal";
 import { MAX_DELIVERY_DELAY_MS } from "./limits";
 import { markMissedOccurrences } from "./missedOccurrences";
 import type { RingEvent } from "./ringSessionReducer";
 import { applyRingEvent, listOpenSessions } from "./sessionQueue";
+import {
+  applyUnrecordedDismissals,
+  clampAccountedTimes,
+  closeDismissedSessions,
+} from "./systemDismissals";
 
 type Occurrences = readonly FiredOccurrence[];
-
-/** Closes each open session that the system has dismissed, so a failed write cannot undo a solve. */
-function closeDismissedSessions(
-  state: StoredState,
-  occurrences: Occurrences,
-  context: UpdateContext,
-): StoredState {
-  let nextState = state;
-  for (const session of listOpenSessions(state)) {
-    const dismissedAtMs =
-      occurrences.find(
-        ({ occurrenceId }) => occurrenceId === session.occurrenceId,
-      )?.dismissedAtMs ?? null;
-    if (dismissedAtMs !== null) {
-      nextState = patchSession(nextState, session.id, {
-        state: "dismissed",
-        pausedUntil: null,
-        dismissedAt: toIsoString(dismissedAtMs),
-      });
-      nextState = applySessionDismissal(
-        nextState,
-        session,
-        dismissedAtMs,
-        context,
-      );
-    }
-  }
-  return nextState;
-}
-
-/** Applies each dismissal whose session never reached storage. */
-function applyUnrecordedDismissals(
-  state: StoredState,
-  occurrences: Occurrences,
-  context: UpdateContext,
-): StoredState {
-  const alarmsById = new Map(state.alarms.map((alarm) => [alarm.id, alarm]));
-  listOpenSessions(state).forEach(({ alarmId }) => alarmsById.delete(alarmId));
-  occurrences
-    .filter(({ dismissedAtMs }) => dismissedAtMs === null)
-    .forEach(({ alarmId }) => alarmsById.delete(alarmId));
-
-  let nextState = state;
-  for (const { alarmId, occurrenceId, dismissedAtMs } of occurrences) {
-    const alarm = alarmsById.get(alarmId);
-    if (
-      alarm !== undefined &&
-      dismissedAtMs !== null &&
-      getScheduledMs(occurrenceId) > alarm.accountedUntilLocalMs
-    ) {
-      nextState = applyAlarmDismissal(
-        nextState,
-        alarm,
-        { occurrenceId, dismissedAtMs },
-        context,
-      );
-    }
-  }
-  return nextState;
-}
 
 /** Opens a session for each new occurrence, and replays what happened outside the app in time order. */
 function applyOpenOccurrences(
@@ -174,6 +117,7 @@ export function applyOccurrences(
   context: UpdateContext,
 ): StoredState {
   return [
+    clampAccountedTimes,
     closeDismissedSessions,
     applyUnrecordedDismissals,
     markMissedOccurrences,

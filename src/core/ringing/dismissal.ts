@@ -65,6 +65,7 @@ export function applyAlarmDismissal(
   const nextState = patchAlarm(state, alarm.id, {
     enabled: alarm.enabled && alarm.repeatDays.length > 0,
     accountedUntilLocalMs: Math.max(
+      alarm.accountedUntilLocalMs,
       getScheduledMs(dismissal.occurrenceId),
       toLocalMs(dismissal.dismissedAtMs, context.timeZone),
     ),
