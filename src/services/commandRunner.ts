@@ -41,6 +41,7 @@ export function createCommandRunner(
   let isLoaded = false;
   let isSyncing = false;
   let hasFailedStep = false;
+  let queuedSync: Promise<void> | null = null;
   let syncTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Reports a failure of `step` and resolves with false, so the steps after it still run. */
@@ -113,8 +114,10 @@ export function createCommandRunner(
     return enqueueTask(() => command().finally(scheduleNextSync));
   }
 
+  /** A sync that has not started yet serves every later request too. */
   function syncState() {
-    return enqueueCommand(async () => {
+    queuedSync ??= enqueueCommand(async () => {
+      queuedSync = null;
       hasFailedStep = false;
       // A load would replace a session that was opened without storage.
       const shouldLoad = !isLoaded && store.get(activeSessionAtom) === null;
@@ -127,6 +130,7 @@ export function createCommandRunner(
       await writeState();
       await reconcileSystem();
     });
+    return queuedSync;
   }
 
   function runEdit(update: StateUpdate) {
