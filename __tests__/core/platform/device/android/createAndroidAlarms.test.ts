@@ -135,12 +135,13 @@ describe("fallback player", () => {
 });
 
 describe("change events", () => {
+  // One run comes from the first status that shows the ring.
   it.each([
-    ["delivered", 0, 1],
-    ["duplicated", 0, 2],
-    ["lost", 5000, 0],
-    ["late", 4000, 0],
-    ["late", 5000, 1],
+    ["delivered", 0, 2],
+    ["duplicated", 0, 3],
+    ["lost", 5000, 1],
+    ["late", 4000, 1],
+    ["late", 5000, 2],
   ] as const)(
     "when %s, after %i ms a reconciling listener has run %i times",
     async (changeEvents, elapsedMs, expectedCount) => {

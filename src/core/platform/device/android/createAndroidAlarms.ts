@@ -1,5 +1,6 @@
 import type { Event } from "@notifee/react-native";
 
+import { getRingtone } from "../../../ringtones";
 import type { AlarmStatus, Spec } from "../../native/NativeAndroidAlarms";
 import type {
   AlarmSound,
@@ -7,12 +8,12 @@ import type {
   SystemAlarms,
 } from "../../systemAlarms";
 import type { AlarmAdapterOptions } from "../alarmAdapterOptions";
+import { FallbackSound } from "../FallbackSound";
 import {
   type AlarmNotifee,
   isAlarmDelivery,
   isStopPress,
 } from "./alarmNotification";
-import { createFallbackSound } from "./fallbackSound";
 import { createNativeSchedule, getFirstEpochDay } from "./nativeSchedule";
 import { createTriggerScheduler, getSystemAlarmId } from "./triggerScheduler";
 
@@ -32,11 +33,24 @@ export function createAndroidAlarms(options: AndroidAlarmsOptions): {
   const { nativeModule, notifee, clock, foregroundState, reportError } =
     options;
   const triggerScheduler = createTriggerScheduler(notifee, options);
-  const fallbackSound = createFallbackSound(options);
+  const fallbackSound = new FallbackSound(options);
+  const listeners = new Set<() => void>();
   let sentScheduleJson: string | null = null;
+  let ringOccurrenceId: string | undefined;
+
+  function notifyListeners(): void {
+    listeners.forEach((listener) => listener());
+  }
 
   function applyStatus(status: AlarmStatus): Promise<void> {
-    fallbackSound.syncPlayback(status);
+    // A new ring must reach the screen even if its change event is lost.
+    if (status.ring !== null && status.ring.occurrenceId !== ringOccurrenceId) {
+      notifyListeners();
+    }
+    ringOccurrenceId = status.ring?.occurrenceId;
+    const isSoundMissing =
+      status.hasSoundFailed && status.ring?.muteReason === null;
+    fallbackSound.syncPlayback(isSoundMissing ? getRingtone(null).file : null);
     return triggerScheduler.syncTriggers(status);
   }
 
@@ -77,6 +91,7 @@ export function createAndroidAlarms(options: AndroidAlarmsOptions): {
   notifee.onBackgroundEvent(handleNotifeeEvent);
   notifee.onForegroundEvent(handleNotifeeEvent);
   nativeModule.onStateChanged(refreshStatus);
+  nativeModule.onStateChanged(notifyListeners);
   foregroundState.addChangeListener(refreshStatus);
 
   const systemAlarms: SystemAlarms = {
@@ -122,14 +137,14 @@ export function createAndroidAlarms(options: AndroidAlarmsOptions): {
     leaveLockScreen: () => nativeModule.leaveLockScreen(),
 
     addChangeListener(listener) {
-      const subscription = nativeModule.onStateChanged(listener);
-      return () => subscription.remove();
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
   };
 
   const alarmSound: AlarmSound = {
     async play(ringtoneFile) {
-      fallbackSound.setRingtoneFile(ringtoneFile);
+      fallbackSound.requestedFile = ringtoneFile;
       await alarmSound.resume();
     },
 

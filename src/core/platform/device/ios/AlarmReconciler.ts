@@ -3,6 +3,7 @@ import { SECOND_MS } from "../../../time/durations";
 import type { Spec } from "../../native/NativeIosAlarms";
 import type { Unsubscribe } from "../../types";
 import type { AlarmAdapterOptions } from "../alarmAdapterOptions";
+import { FallbackSound } from "../FallbackSound";
 import {
   type AdapterState,
   applyCurrentTime,
@@ -11,7 +12,6 @@ import {
 } from "./adapterState";
 import { AdapterStateStore } from "./AdapterStateStore";
 import { applySystemAlarmPlan } from "./applySystemAlarmPlan";
-import { FallbackSound } from "./FallbackSound";
 import {
   isSchedulePlanCurrent,
   planSchedule,
@@ -20,6 +20,7 @@ import {
 import {
   planSystemAlarms,
   REFIRE_POSTPONE_MARGIN_MS,
+  type SystemAlarmPlan,
 } from "./planSystemAlarms";
 import {
   DELIVERY_TOLERANCE_MS,
@@ -72,7 +73,7 @@ export class AlarmReconciler {
     });
   }
 
-  /** `listener` runs only for a new occurrence or Stop, so a change event cannot cause a loop. */
+  /** `listener` runs only when the occurrences change, so a change event cannot cause a loop. */
   addChangeListener(listener: () => void): Unsubscribe {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -179,12 +180,7 @@ export class AlarmReconciler {
         ? null
         : plan.refire.fireAtMs;
 
-    const isSoundMissing = state.mute === null && plan.soundingAlertId === null;
-    this.fallbackSound.updatePlayback(
-      isSoundMissing ? state.openOccurrences[0] : undefined,
-      this.refireAtMs !== null &&
-        nowMs < this.refireAtMs + DELIVERY_TOLERANCE_MS,
-    );
+    this.syncFallbackSound(state, plan, nowMs);
     this.startTimer(
       getNextCheckMs(state, schedulePlan, this.refireAtMs, nowMs) -
         this.options.clock.getNowMs(),
@@ -194,6 +190,25 @@ export class AlarmReconciler {
     );
     await this.setIdleTimerDisabled(state.openOccurrences.length > 0);
     return { state, schedulePlan, refusedIds };
+  }
+
+  /** A refire that is on time delays the start of the fallback tone, but does not interrupt it. */
+  private syncFallbackSound(
+    { openOccurrences, mute }: AdapterState,
+    { soundingAlertId }: SystemAlarmPlan,
+    nowMs: number,
+  ): void {
+    const isSoundMissing =
+      openOccurrences.length > 0 && mute === null && soundingAlertId === null;
+    const isAwaitingRefire =
+      this.refireAtMs !== null &&
+      nowMs < this.refireAtMs + DELIVERY_TOLERANCE_MS &&
+      !this.fallbackSound.isPlaying();
+    this.fallbackSound.syncPlayback(
+      isSoundMissing && !isAwaitingRefire
+        ? openOccurrences[0].ringtoneFile
+        : null,
+    );
   }
 
   private getSchedulePlan(state: AdapterState, nowMs: number): SchedulePlan {
@@ -219,10 +234,11 @@ export class AlarmReconciler {
     state: AdapterState,
     { intentEvents }: SystemSnapshot,
   ): Promise<void> {
-    const hasQueueChanged =
-      state.openOccurrences !== this.state?.openOccurrences;
+    const haveOccurrencesChanged =
+      state.openOccurrences !== this.state?.openOccurrences ||
+      state.dismissedOccurrences !== this.state.dismissedOccurrences;
     this.state = state;
-    if (hasQueueChanged) {
+    if (haveOccurrencesChanged) {
       this.listeners.forEach((listener) => listener());
     }
     const isSaved = await this.store.saveState(state);

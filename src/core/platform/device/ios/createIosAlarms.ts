@@ -111,7 +111,7 @@ export function createIosAlarms(options: IosAlarmsOptions): {
     },
     alarmSound: {
       play(ringtoneFile) {
-        reconciler.fallbackSound.requestedRingtoneFile = ringtoneFile;
+        reconciler.fallbackSound.requestedFile = ringtoneFile;
         return endMute();
       },
       pause(untilMs, muteReason) {

@@ -32,14 +32,20 @@ function listSuspendedWeekdays(
   entry: LocalTimeEntry,
   context: PlanningContext,
 ): number[] {
-  const { localMs } = findWeeklyFireTime(entry, context);
-  const nextEpochDay = getEpochDay(localMs);
-  const silentEpochDays = [];
-  if (
-    context.firedOccurrenceIds.has(createOccurrenceId(entry.alarmId, localMs))
-  ) {
-    silentEpochDays.push(nextEpochDay);
-  }
+  const next = findWeeklyFireTime(entry, context);
+  const nextEpochDay = getEpochDay(next.localMs);
+  // Zones are up to 26 hours apart, so a zone change can repeat two dates.
+  const secondNext = findWeeklyFireTime(entry, {
+    ...context,
+    nowMs: next.fireAtMs,
+  });
+  const silentEpochDays = [next, secondNext]
+    .filter(({ localMs }) =>
+      context.firedOccurrenceIds.has(
+        createOccurrenceId(entry.alarmId, localMs),
+      ),
+    )
+    .map(({ localMs }) => getEpochDay(localMs));
   if (entry.skippedEpochDay !== null && entry.skippedEpochDay >= nextEpochDay) {
     silentEpochDays.push(entry.skippedEpochDay);
   }
