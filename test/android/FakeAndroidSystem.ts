@@ -88,6 +88,11 @@ export class FakeAndroidSystem {
     this.alerts.set(alertId, { title, source, postedAtMs });
   }
 
+  /** Returns Infinity when no system alarm is armed. */
+  getNextAlarmMs(): number {
+    return Math.min(...Array.from(this.alarms.values(), ({ atMs }) => atMs));
+  }
+
   getNextWakeMs(): number | null {
     const tasks = [...this.alarms.values(), ...this.timers.values()];
     return tasks.length === 0

@@ -80,6 +80,17 @@ export class FakeAppProcess {
     this.suspendedTasks.splice(0).forEach((task) => this.enqueueTask(task));
   }
 
+  /** Has no effect in the foreground. */
+  suspendExecution() {
+    this.suspendAtMs = -Infinity;
+  }
+
+  isRunning() {
+    return (
+      this.isForeground || this.options.clock.getNowMs() < this.suspendAtMs
+    );
+  }
+
   terminateProcess() {
     this.isTerminated = true;
   }
@@ -109,10 +120,7 @@ export class FakeAppProcess {
       if (this.isTerminated) {
         return;
       }
-      if (
-        this.isForeground ||
-        this.options.clock.getNowMs() < this.suspendAtMs
-      ) {
+      if (this.isRunning()) {
         task();
       } else {
         this.suspendedTasks.push(task);

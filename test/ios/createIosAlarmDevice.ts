@@ -25,6 +25,7 @@ class IosAlarmDevice implements AlarmDevice {
   private delayedTasks: { runAtMs: number; task: () => void }[] = [];
   private lastStoppedRequest: SystemAlarmRequest | null = null;
   private widgetSnapshotJson = "[]";
+  private widgetOccurrences: WidgetOccurrence[] = [];
   private mutationCount = 0;
   private isPoweredOn = true;
 
@@ -67,6 +68,10 @@ class IosAlarmDevice implements AlarmDevice {
     this.process?.setForeground(isForeground);
   }
 
+  isAppRunning() {
+    return this.process?.isRunning() ?? false;
+  }
+
   getNextWakeMs() {
     const wakeMs = Math.min(
       this.alarmKit.getNextDeliveryMs(),
@@ -91,6 +96,8 @@ class IosAlarmDevice implements AlarmDevice {
   }
 
   notifyTimeChange() {
+    // Otherwise a clock that moves back would resume a suspended app.
+    this.process?.suspendExecution();
     this.alarmKit.recomputeWeeklyAlarms();
     this.deliverDueAlarms();
     this.emitChange();
@@ -141,8 +148,7 @@ class IosAlarmDevice implements AlarmDevice {
   }
 
   getWidgetSnapshot() {
-    const occurrences: WidgetOccurrence[] = JSON.parse(this.widgetSnapshotJson);
-    const next = occurrences.find(
+    const next = this.widgetOccurrences.find(
       ({ fireAtMs }) => fireAtMs > this.options.clock.getNowMs(),
     );
     return next === undefined
@@ -238,6 +244,7 @@ class IosAlarmDevice implements AlarmDevice {
       writeWidgetSnapshot: (snapshotJson: string) => {
         if (snapshotJson !== this.widgetSnapshotJson) {
           this.widgetSnapshotJson = snapshotJson;
+          this.widgetOccurrences = JSON.parse(snapshotJson);
           this.mutationCount += 1;
         }
       },

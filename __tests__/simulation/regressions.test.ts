@@ -1,0 +1,86 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../src/core/time/durations";
+import { EVERY_DAY } from "../../test/builders";
+import { PLATFORM_NAMES } from "../../test/simulation/phone/platforms";
+import { runSteps } from "../../test/simulation/runSimulation";
+import type { Step } from "../../test/simulation/steps/stepDefinition";
+
+// Each test is a shrunk counterexample. `runSteps` starts on Monday 2027-01-11 at 06:00 in London,
+// and rejects when a step violates an invariant.
+
+const CREATE_DAILY_ALARM: Step = ["createAlarm", { repeatDays: EVERY_DAY }];
+const WAIT_FOR_RING: Step = ["waitForOccurrence", 0];
+
+describe("on Android", () => {
+  const options = { platformName: "android" } as const;
+
+  it("a zone change moves notifee's trigger while the app runs", async () => {
+    const { phone } = await runSteps(options, [
+      CREATE_DAILY_ALARM,
+      ["changeZone", "America/New_York"],
+    ]);
+
+    expect(phone.platform.getNextSystemAlarmMs()).toBe(
+      Date.parse("2027-01-11T12:00:00Z"),
+    );
+  });
+
+  it("a ring that a launch schedules late opens its session without a change event", async () => {
+    const simulation = await runSteps(options, [
+      ["setEventDelivery", "lost"],
+      ["interruptCommand", [["killAfterCalls", 2], ["startTest"]]],
+      ["openApp"],
+    ]);
+
+    expect(simulation.getActiveSession()).toMatchObject({ kind: "test" });
+  });
+});
+
+describe("on iOS", () => {
+  const options = { platformName: "ios" } as const;
+
+  it("the header follows when a clock change makes the system forget a dismissal", async () => {
+    const run = runSteps(options, [
+      CREATE_DAILY_ALARM,
+      WAIT_FOR_RING,
+      ["completeChallenge"],
+      ["moveClock", -10 * HOUR_MS],
+    ]);
+
+    await expect(run).resolves.toBeDefined();
+  });
+
+  it("a zone change that repeats two dismissed dates rings neither again", async () => {
+    const { phone } = await runSteps(
+      options,
+      [
+        CREATE_DAILY_ALARM,
+        ["solveAndWait", ["foreground", "foreground"]],
+        ["completeChallenge"],
+        ["changeZone", "Pacific/Pago_Pago"],
+      ],
+      { zoneName: "Pacific/Kiritimati", startTime: "2027-01-11T06:00+14:00" },
+    );
+
+    expect(phone.platform.getNextSystemAlarmMs()).toBe(
+      Date.parse("2027-01-13T07:00-11:00"),
+    );
+  });
+});
+
+describe.each(PLATFORM_NAMES)("on %s", (platformName) => {
+  it("an absorbed occurrence does not replace the wake-up check of the solve", async () => {
+    const { phone } = await runSteps({ platformName }, [
+      ["createAlarm", { repeatDays: EVERY_DAY, wakeUpCheckEnabled: true }],
+      WAIT_FOR_RING,
+      ["rebootPhone", DAY_MS],
+      ["openApp"],
+      ["moveClock", -MINUTE_MS],
+      ["completeChallenge"],
+      ["leaveApp"],
+    ]);
+
+    expect(phone.platform.getNextSystemAlarmMs()).toBe(
+      phone.nowMs + 7 * MINUTE_MS,
+    );
+  });
+});
