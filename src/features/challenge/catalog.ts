@@ -7,6 +7,7 @@ import { breakoutChallenge } from "./challenges/breakout/breakoutChallenge";
 import { BreakoutDrawing } from "./challenges/breakout/BreakoutDrawing";
 import { flappyChallenge } from "./challenges/flappy/flappyChallenge";
 import { FlappyDrawing } from "./challenges/flappy/FlappyDrawing";
+import { g2048Challenge } from "./challenges/g2048/g2048Challenge";
 import { G2048Drawing } from "./challenges/g2048/G2048Drawing";
 import { LinesDrawing } from "./challenges/lines/LinesDrawing";
 import { mathChallenge } from "./challenges/math/mathChallenge";
@@ -67,6 +68,7 @@ export const CHALLENGE_CATALOG: Record<ChallengeType, CatalogEntry> = {
     icon: "numeric-2-box-multiple",
     hue: hues.orange,
     supportsScreenReader: false,
+    getDefinition: () => g2048Challenge,
   },
   blockBlast: {
     getDrawing: () => BlockBlastDrawing,
