@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 
 import type { ChallengeType } from "../../models/Challenge";
 import { type Hue, hues } from "../../theme/palette";
+import { blockBlastChallenge } from "./challenges/blockBlast/blockBlastChallenge";
 import { BlockBlastDrawing } from "./challenges/blockBlast/BlockBlastDrawing";
 import { breakoutChallenge } from "./challenges/breakout/breakoutChallenge";
 import { BreakoutDrawing } from "./challenges/breakout/BreakoutDrawing";
@@ -75,6 +76,7 @@ export const CHALLENGE_CATALOG: Record<ChallengeType, CatalogEntry> = {
     icon: "view-grid-plus",
     hue: hues.violet,
     supportsScreenReader: false,
+    getDefinition: () => blockBlastChallenge,
   },
   sudoku: {
     getDrawing: () => SudokuDrawing,
