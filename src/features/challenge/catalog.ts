@@ -10,6 +10,7 @@ import { flappyChallenge } from "./challenges/flappy/flappyChallenge";
 import { FlappyDrawing } from "./challenges/flappy/FlappyDrawing";
 import { g2048Challenge } from "./challenges/g2048/g2048Challenge";
 import { G2048Drawing } from "./challenges/g2048/G2048Drawing";
+import { linesChallenge } from "./challenges/lines/linesChallenge";
 import { LinesDrawing } from "./challenges/lines/LinesDrawing";
 import { mathChallenge } from "./challenges/math/mathChallenge";
 import { MathDrawing } from "./challenges/math/MathDrawing";
@@ -118,6 +119,7 @@ export const CHALLENGE_CATALOG: Record<ChallengeType, CatalogEntry> = {
     icon: "dots-hexagon",
     hue: hues.teal,
     supportsScreenReader: false,
+    getDefinition: () => linesChallenge,
   },
   ticTacToe: {
     getDrawing: () => TicTacToeDrawing,
