@@ -18,21 +18,25 @@ async function dragToBoard(page: Page) {
   return { touch, fingerPoint };
 }
 
+/** Returns the distance from the bottom of the first piece down to `fingerY`. */
+async function getFingerClearance(page: Page, fingerY: number) {
+  const piece = getHandSlots(page).first().locator("> div");
+  const { y, height } = await piece.boundingBox();
+  return Math.round(fingerY - (y + height));
+}
+
 test.beforeEach(({ page }) => openPractice(page, "Block Blast"));
 
 test("a dragged piece stays above the finger", async ({ page }) => {
-  const piece = getHandSlots(page).first().locator("> div");
-
   const { fingerPoint } = await dragToBoard(page);
 
-  await expect(async () => {
-    const { y, height } = await piece.boundingBox();
-    expect(fingerPoint.y - (y + height)).toBeCloseTo(48, 0);
-  }).toPass();
+  await expect.poll(() => getFingerClearance(page, fingerPoint.y)).toBe(48);
 });
 
 test("a release fills the previewed cells", async ({ page }) => {
-  const { touch } = await dragToBoard(page);
+  const { touch, fingerPoint } = await dragToBoard(page);
+  // The preview is final only after the last touch event has been rendered.
+  await expect.poll(() => getFingerClearance(page, fingerPoint.y)).toBe(48);
   const previewId = await page
     .getByTestId(/^preview-/)
     .first()
