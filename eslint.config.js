@@ -10,7 +10,12 @@ const STALE_ZONE_MESSAGE =
 
 module.exports = [
   { ignores: ["android", "ios", "build", "coverage", "vendor"] },
-  ...reactNativeConfig,
+  // The preset does not match .mts files.
+  ...reactNativeConfig.map((config) =>
+    config.files?.includes("**/*.ts")
+      ? { ...config, files: [...config.files, "**/*.mts"] }
+      : config,
+  ),
   {
     plugins: { "simple-import-sort": simpleImportSort },
     rules: {
