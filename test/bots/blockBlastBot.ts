@@ -12,6 +12,7 @@ import {
   listColumns,
   listRows,
 } from "../../src/features/challenge/logic/squareGrid";
+import type { Bot } from "./Bot";
 import { findBestItem } from "./findBestItem";
 
 const LINES = [...listRows(SIDE_LENGTH), ...listColumns(SIDE_LENGTH)];
@@ -43,16 +44,16 @@ function getActionScore(
   );
 }
 
-export function chooseBlockBlastAction(
-  state: BlockBlastState,
-): BlockBlastAction {
-  const actions = state.hand.flatMap((piece, handIndex) =>
-    piece === null
-      ? []
-      : listValidOrigins(state.grid, piece).map((originIndex) => ({
-          handIndex,
-          originIndex,
-        })),
-  );
-  return findBestItem(actions, (action) => getActionScore(state, action));
-}
+export const blockBlastBot: Bot<BlockBlastState, BlockBlastAction> = {
+  getAction(state) {
+    const actions = state.hand.flatMap((piece, handIndex) =>
+      piece === null
+        ? []
+        : listValidOrigins(state.grid, piece).map((originIndex) => ({
+            handIndex,
+            originIndex,
+          })),
+    );
+    return findBestItem(actions, (action) => getActionScore(state, action));
+  },
+};

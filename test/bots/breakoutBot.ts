@@ -8,7 +8,7 @@ import type {
   BreakoutState,
 } from "../../src/features/challenge/challenges/breakout/breakoutRules";
 import { FIELD_WIDTH } from "../../src/features/challenge/logic/arcadeField";
-import type { RealTimeBot } from "../realTimeRun";
+import type { RealTimeBot } from "./Bot";
 
 /** The longest paddle movement in one interval: 600 units per second. */
 const MAX_DELTA_X = 60;

@@ -2,7 +2,7 @@ import type {
   FlappyAction,
   FlappyState,
 } from "../../src/features/challenge/challenges/flappy/flappyRules";
-import type { RealTimeBot } from "../realTimeRun";
+import type { RealTimeBot } from "./Bot";
 
 /** The distance above the bottom of the next gap at which the bot flaps. */
 const FLAP_MARGIN = 55;

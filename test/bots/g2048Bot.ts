@@ -3,6 +3,7 @@ import {
   type G2048State,
   slideTiles,
 } from "../../src/features/challenge/challenges/g2048/g2048Rules";
+import type { Bot } from "./Bot";
 import { findBestItem } from "./findBestItem";
 
 const DIRECTIONS = ["left", "down", "right", "up"] as const;
@@ -24,13 +25,15 @@ function getMergeScore(state: G2048State | null, moveCount: number): number {
   return score + 0.8 * Math.max(...nextScores);
 }
 
-export function chooseG2048Action(state: G2048State): G2048Action {
-  const legalDirections = DIRECTIONS.filter(
-    (direction) => slideTiles(state, direction) !== null,
-  );
-  return {
-    direction: findBestItem(legalDirections, (direction) =>
-      getMergeScore(slideTiles(state, direction), LOOKAHEAD_MOVE_COUNT),
-    ),
-  };
-}
+export const g2048Bot: Bot<G2048State, G2048Action> = {
+  getAction(state) {
+    const legalDirections = DIRECTIONS.filter(
+      (direction) => slideTiles(state, direction) !== null,
+    );
+    return {
+      direction: findBestItem(legalDirections, (direction) =>
+        getMergeScore(slideTiles(state, direction), LOOKAHEAD_MOVE_COUNT),
+      ),
+    };
+  },
+};

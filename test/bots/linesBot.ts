@@ -11,6 +11,7 @@ import {
   getGridPosition,
   listCellIndexes,
 } from "../../src/features/challenge/logic/squareGrid";
+import type { Bot } from "./Bot";
 import { findBestItem } from "./findBestItem";
 
 const CELL_INDEXES = listCellIndexes(SIDE_LENGTH);
@@ -60,23 +61,22 @@ function getCellScore(
 }
 
 /** Selects the ball of the best move, or moves the selected ball. */
-export function chooseLinesAction({
-  balls,
-  selection,
-}: LinesState): LinesAction {
-  const ballsByCell = new Map(balls.map((ball) => [ball.cellIndex, ball]));
-  const moves = (selection === null ? balls : [selection.ball]).flatMap(
-    (ball) => {
-      const currentScore = getCellScore(ballsByCell, ball, ball.cellIndex);
-      return [...findPaths(balls, ball.cellIndex).keys()]
-        .filter((endIndex) => endIndex !== ball.cellIndex)
-        .map((endIndex) => ({
-          startIndex: ball.cellIndex,
-          endIndex,
-          score: getCellScore(ballsByCell, ball, endIndex) - currentScore,
-        }));
-    },
-  );
-  const { startIndex, endIndex } = findBestItem(moves, (move) => move.score);
-  return { cellIndex: selection === null ? startIndex : endIndex };
-}
+export const linesBot: Bot<LinesState, LinesAction> = {
+  getAction({ balls, selection }) {
+    const ballsByCell = new Map(balls.map((ball) => [ball.cellIndex, ball]));
+    const moves = (selection === null ? balls : [selection.ball]).flatMap(
+      (ball) => {
+        const currentScore = getCellScore(ballsByCell, ball, ball.cellIndex);
+        return [...findPaths(balls, ball.cellIndex).keys()]
+          .filter((endIndex) => endIndex !== ball.cellIndex)
+          .map((endIndex) => ({
+            startIndex: ball.cellIndex,
+            endIndex,
+            score: getCellScore(ballsByCell, ball, endIndex) - currentScore,
+          }));
+      },
+    );
+    const { startIndex, endIndex } = findBestItem(moves, (move) => move.score);
+    return { cellIndex: selection === null ? startIndex : endIndex };
+  },
+};

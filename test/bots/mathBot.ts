@@ -2,6 +2,7 @@ import type {
   MathAction,
   MathState,
 } from "../../src/features/challenge/challenges/math/mathRules";
+import type { Bot } from "./Bot";
 
 /** Computes the answer independently of the rules. */
 export function solveProblem({ leftOperand, operator, rightOperand }): number {
@@ -12,12 +13,11 @@ export function solveProblem({ leftOperand, operator, rightOperand }): number {
   }[operator];
 }
 
-export function chooseMathAction({
-  problem,
-  typedDigits,
-}: MathState): MathAction {
-  const answer = String(solveProblem(problem));
-  return typedDigits === answer
-    ? { type: "submitAnswer" }
-    : { type: "typeDigit", digit: Number(answer[typedDigits.length]) };
-}
+export const mathBot: Bot<MathState, MathAction> = {
+  getAction({ problem, typedDigits }) {
+    const answer = String(solveProblem(problem));
+    return typedDigits === answer
+      ? { type: "submitAnswer" }
+      : { type: "typeDigit", digit: Number(answer[typedDigits.length]) };
+  },
+};

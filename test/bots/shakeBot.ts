@@ -1,5 +1,11 @@
-import type { ShakeAction } from "../../src/features/challenge/challenges/shake/shakeRules";
+import type {
+  ShakeAction,
+  ShakeState,
+} from "../../src/features/challenge/challenges/shake/shakeRules";
+import type { Bot } from "./Bot";
 
-export function chooseShakeAction(): ShakeAction {
-  return { type: "countShake" };
-}
+export const shakeBot: Bot<ShakeState, ShakeAction> = {
+  getAction() {
+    return { type: "countShake" };
+  },
+};

@@ -9,7 +9,7 @@ import {
   DIRECTIONS,
 } from "../../src/features/challenge/logic/direction";
 import type { GridPosition } from "../../src/features/challenge/logic/squareGrid";
-import type { RealTimeBot } from "../realTimeRun";
+import type { RealTimeBot } from "./Bot";
 
 /** Returns whether `moveCount` moves without a collision exist, the first one in `direction`. */
 function canSurviveMoves(

@@ -3,13 +3,13 @@ import type {
   SudokuState,
 } from "../../src/features/challenge/challenges/sudoku/sudokuRules";
 import { findSingle } from "../solvers/sudokuSolver";
+import type { Bot } from "./Bot";
 
-export function chooseSudokuAction({
-  digits,
-  selectedIndex,
-}: SudokuState): SudokuAction {
-  const { cellIndex, digit } = findSingle(digits);
-  return cellIndex === selectedIndex
-    ? { type: "enterDigit", digit }
-    : { type: "selectCell", cellIndex };
-}
+export const sudokuBot: Bot<SudokuState, SudokuAction> = {
+  getAction({ digits, selectedIndex }) {
+    const { cellIndex, digit } = findSingle(digits);
+    return cellIndex === selectedIndex
+      ? { type: "enterDigit", digit }
+      : { type: "selectCell", cellIndex };
+  },
+};

@@ -13,7 +13,7 @@ import type {
   TetrisState,
 } from "../../src/features/challenge/challenges/tetris/tetrisRules";
 import type { Piece } from "../../src/features/challenge/challenges/tetris/tetrominoes";
-import type { RealTimeBot } from "../realTimeRun";
+import type { RealTimeBot } from "./Bot";
 
 const HEIGHT_COST = 3;
 const HOLE_COST = 2;

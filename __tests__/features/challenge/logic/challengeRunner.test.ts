@@ -1,4 +1,4 @@
-import { createRealTimeRun } from "../../../../test/realTimeRun";
+import { createRealTimeRun } from "../../../../test/challenges/realTimeRun";
 
 /** Returns a run of rules that count the simulated time and record when each action arrives. */
 function createTimerRun({ solvedAtMs = 10_000, lostAtMs = Infinity } = {}) {

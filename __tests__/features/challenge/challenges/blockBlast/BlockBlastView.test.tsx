@@ -12,9 +12,9 @@ import {
   getPlacedCenter,
   getSlotFrame,
 } from "../../../../../src/features/challenge/challenges/blockBlast/dragGeometry";
-import { chooseBlockBlastAction } from "../../../../../test/bots/blockBlastBot";
-import { listRenderedTestIds } from "../../../../../test/listRenderedTestIds";
-import { renderChallenge } from "../../../../../test/renderChallenge";
+import { blockBlastBot } from "../../../../../test/bots/blockBlastBot";
+import { listRenderedTestIds } from "../../../../../test/challenges/listRenderedTestIds";
+import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
 
 const GEOMETRY = getBlockGeometry(374);
 const MAX_DROP_COUNT = 60;
@@ -59,7 +59,7 @@ it("is solved by the bot's drags", async () => {
     dropCount < MAX_DROP_COUNT && onSolved.mock.calls.length === 0;
     dropCount++
   ) {
-    startDrag(getState(), chooseBlockBlastAction(getState())).endDrag();
+    startDrag(getState(), blockBlastBot.getAction(getState())).endDrag();
   }
 
   expect(onSolved).toHaveBeenCalledTimes(1);
@@ -89,7 +89,7 @@ it("renders only the cells that a drop fills", async () => {
   const { getState } = await renderBlockBlast();
   startDrag(getState(), FIRST_DROP).endDrag();
   const state = getState();
-  const action = chooseBlockBlastAction(state);
+  const action = blockBlastBot.getAction(state);
 
   const testIds = listRenderedTestIds(/^block-/, () =>
     startDrag(state, action).endDrag(),

@@ -20,8 +20,8 @@ import {
   type Piece,
 } from "../../../../../src/features/challenge/challenges/blockBlast/pieces";
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
-import { chooseBlockBlastAction } from "../../../../../test/bots/blockBlastBot";
-import { listSeeds, playTurns } from "../../../../../test/playTurns";
+import { blockBlastBot } from "../../../../../test/bots/blockBlastBot";
+import { listSeeds, playTurns } from "../../../../../test/challenges/playTurns";
 
 const { createState, applyAction, getProgress, isLost } = blockBlastRules;
 
@@ -184,8 +184,8 @@ it.each([
 
 describe.each(DIFFICULTIES)("on %s", (difficulty) => {
   it.each(listSeeds(3))("is solved by the bot with seed %i", (seed) => {
-    expect(
-      playTurns(blockBlastRules, chooseBlockBlastAction, difficulty, seed),
-    ).toBe("solved");
+    expect(playTurns(blockBlastRules, blockBlastBot, difficulty, seed)).toBe(
+      "solved",
+    );
   });
 });

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { breakoutBot } from "../../../../../test/bots/breakoutBot";
 import {
   dragOnField,
   getSpriteTransform,
   getSvgProps,
   tapField,
-} from "../../../../../test/arcadeField";
-import { breakoutBot } from "../../../../../test/bots/breakoutBot";
+} from "../../../../../test/challenges/arcadeField";
+import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
 import { advanceBy } from "../../../../../test/renderApp";
-import { renderChallenge } from "../../../../../test/renderChallenge";
 
 function resizeField(width: number, height: number) {
   fireEvent(screen.getByLabelText("Drag to move"), "layout", {

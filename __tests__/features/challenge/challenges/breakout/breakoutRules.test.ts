@@ -11,11 +11,11 @@ import {
 import { FIELD_WIDTH } from "../../../../../src/features/challenge/logic/arcadeField";
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
 import { breakoutBot } from "../../../../../test/bots/breakoutBot";
-import { describeRealTimeContract } from "../../../../../test/realTimeContract";
+import { describeRealTimeContract } from "../../../../../test/challenges/realTimeContract";
 import {
   advanceState,
   playRealTimeRound,
-} from "../../../../../test/realTimeRun";
+} from "../../../../../test/challenges/realTimeRun";
 
 const SEEDS = [1, 2, 3];
 const MISSED_BALL = { x: 20, y: 520, velocityX: 0, velocityY: 300 };

@@ -1,14 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
+import { flappyBot } from "../../../../../test/bots/flappyBot";
 import {
   getSpriteTransform,
   getSvgProps,
   tapField,
   touchField,
-} from "../../../../../test/arcadeField";
-import { flappyBot } from "../../../../../test/bots/flappyBot";
+} from "../../../../../test/challenges/arcadeField";
+import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
 import { advanceBy } from "../../../../../test/renderApp";
-import { renderChallenge } from "../../../../../test/renderChallenge";
 
 async function playWithBot({ getState, onSolved }, timeoutMs: number) {
   const endMs = Date.now() + timeoutMs;

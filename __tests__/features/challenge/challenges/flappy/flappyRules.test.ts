@@ -7,11 +7,11 @@ import {
 } from "../../../../../src/features/challenge/challenges/flappy/flappyRules";
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
 import { flappyBot } from "../../../../../test/bots/flappyBot";
-import { describeRealTimeContract } from "../../../../../test/realTimeContract";
+import { describeRealTimeContract } from "../../../../../test/challenges/realTimeContract";
 import {
   advanceState,
   playRealTimeRound,
-} from "../../../../../test/realTimeRun";
+} from "../../../../../test/challenges/realTimeRun";
 
 const SEEDS = [1, 2, 3, 4, 5];
 /** At this `scrollX` the clock is inside the first gate, whose gap on Easy is from 145 to 335. */

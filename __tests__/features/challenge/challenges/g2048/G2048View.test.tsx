@@ -1,11 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { G2048State } from "../../../../../src/features/challenge/challenges/g2048/g2048Rules";
-import { chooseG2048Action } from "../../../../../test/bots/g2048Bot";
+import { g2048Bot } from "../../../../../test/bots/g2048Bot";
+import { listRenderedTestIds } from "../../../../../test/challenges/listRenderedTestIds";
+import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
+import { swipeBoard } from "../../../../../test/challenges/swipeGesture";
 import { createTestPhone } from "../../../../../test/createTestPhone";
-import { listRenderedTestIds } from "../../../../../test/listRenderedTestIds";
-import { renderChallenge } from "../../../../../test/renderChallenge";
-import { swipeBoard } from "../../../../../test/swipeGesture";
 
 const MAX_SWIPE_COUNT = 200;
 
@@ -25,7 +25,7 @@ it("is solved by the bot's swipes", async () => {
     swipeCount < MAX_SWIPE_COUNT && onSolved.mock.calls.length === 0;
     swipeCount++
   ) {
-    swipeBoard(chooseG2048Action(getState()).direction);
+    swipeBoard(g2048Bot.getAction(getState()).direction);
   }
 
   expect(onSolved).toHaveBeenCalledTimes(1);

@@ -5,8 +5,8 @@ import {
   slideTiles,
 } from "../../../../../src/features/challenge/challenges/g2048/g2048Rules";
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
-import { chooseG2048Action } from "../../../../../test/bots/g2048Bot";
-import { listSeeds, playTurns } from "../../../../../test/playTurns";
+import { g2048Bot } from "../../../../../test/bots/g2048Bot";
+import { listSeeds, playTurns } from "../../../../../test/challenges/playTurns";
 
 const { createState, applyAction, getProgress, isLost } = g2048Rules;
 
@@ -136,8 +136,6 @@ it.each([
 
 describe.each(DIFFICULTIES)("on %s", (difficulty) => {
   it.each(listSeeds(5))("is solved by the bot with seed %i", (seed) => {
-    expect(playTurns(g2048Rules, chooseG2048Action, difficulty, seed)).toBe(
-      "solved",
-    );
+    expect(playTurns(g2048Rules, g2048Bot, difficulty, seed)).toBe("solved");
   });
 });

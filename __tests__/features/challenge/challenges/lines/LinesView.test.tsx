@@ -1,13 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { LinesState } from "../../../../../src/features/challenge/challenges/lines/linesRules";
+import { linesBot } from "../../../../../test/bots/linesBot";
 import {
   getCells,
   listRenderedCellIndexes,
-} from "../../../../../test/boardCells";
-import { chooseLinesAction } from "../../../../../test/bots/linesBot";
-import { listRenderedTestIds } from "../../../../../test/listRenderedTestIds";
-import { renderChallenge } from "../../../../../test/renderChallenge";
+} from "../../../../../test/challenges/boardCells";
+import { listRenderedTestIds } from "../../../../../test/challenges/listRenderedTestIds";
+import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
 
 const MAX_TAP_COUNT = 120;
 
@@ -27,7 +27,7 @@ it("is solved by the bot's taps", async () => {
     tapCount < MAX_TAP_COUNT && onSolved.mock.calls.length === 0;
     tapCount++
   ) {
-    tapCells(chooseLinesAction(getState()).cellIndex);
+    tapCells(linesBot.getAction(getState()).cellIndex);
   }
 
   expect(onSolved).toHaveBeenCalledTimes(1);

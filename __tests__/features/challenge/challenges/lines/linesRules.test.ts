@@ -9,8 +9,8 @@ import {
   type LinesState,
 } from "../../../../../src/features/challenge/challenges/lines/linesRules";
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
-import { chooseLinesAction } from "../../../../../test/bots/linesBot";
-import { listSeeds, playTurns } from "../../../../../test/playTurns";
+import { linesBot } from "../../../../../test/bots/linesBot";
+import { listSeeds, playTurns } from "../../../../../test/challenges/playTurns";
 
 const { createState, applyAction, getProgress, isLost } = linesRules;
 
@@ -207,8 +207,6 @@ it.each(listSeeds(5))(
 
 describe.each(DIFFICULTIES)("on %s", (difficulty) => {
   it.each(listSeeds(3))("is solved by the bot with seed %i", (seed) => {
-    expect(playTurns(linesRules, chooseLinesAction, difficulty, seed)).toBe(
-      "solved",
-    );
+    expect(playTurns(linesRules, linesBot, difficulty, seed)).toBe("solved");
   });
 });

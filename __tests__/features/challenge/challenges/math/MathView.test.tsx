@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { solveProblem } from "../../../../../test/bots/mathBot";
+import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
 import { getLastAnnouncement } from "../../../../../test/getLastAnnouncement";
-import { renderChallenge } from "../../../../../test/renderChallenge";
 
 function pressKeys(labels: string[]) {
   labels.forEach((label) => fireEvent.press(screen.getByLabelText(label)));

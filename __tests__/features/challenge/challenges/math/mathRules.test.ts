@@ -1,11 +1,8 @@
 import { createSeededRandom } from "../../../../../dev/fakes/seededRandom";
 import { mathRules } from "../../../../../src/features/challenge/challenges/math/mathRules";
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
-import {
-  chooseMathAction,
-  solveProblem,
-} from "../../../../../test/bots/mathBot";
-import { listSeeds,playTurns } from "../../../../../test/playTurns";
+import { mathBot, solveProblem } from "../../../../../test/bots/mathBot";
+import { listSeeds, playTurns } from "../../../../../test/challenges/playTurns";
 
 const SUBMIT = { type: "submitAnswer" };
 
@@ -42,7 +39,7 @@ function listProblems(difficulty) {
 }
 
 it.each(DIFFICULTIES)("is won by the bot on %s", (difficulty) => {
-  expect(playTurns(mathRules, chooseMathAction, difficulty)).toBe("solved");
+  expect(playTurns(mathRules, mathBot, difficulty)).toBe("solved");
 });
 
 it.each([

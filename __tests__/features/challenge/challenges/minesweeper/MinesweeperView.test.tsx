@@ -1,12 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { minesweeperBot } from "../../../../../test/bots/minesweeperBot";
 import {
   getCells,
   listRenderedCellIndexes,
-} from "../../../../../test/boardCells";
-import { chooseMinesweeperAction } from "../../../../../test/bots/minesweeperBot";
+} from "../../../../../test/challenges/boardCells";
+import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
 import { getLastAnnouncement } from "../../../../../test/getLastAnnouncement";
-import { renderChallenge } from "../../../../../test/renderChallenge";
 
 const SAFE_CELL_COUNT = 56;
 
@@ -19,7 +19,7 @@ it("is solved by tapping the bot's cells", async () => {
     index < SAFE_CELL_COUNT && onSolved.mock.calls.length === 0;
     index++
   ) {
-    fireEvent.press(cells[chooseMinesweeperAction(getState()).cellIndex]);
+    fireEvent.press(cells[minesweeperBot.getAction(getState()).cellIndex]);
   }
 
   expect(onSolved).toHaveBeenCalledTimes(1);

@@ -1,8 +1,11 @@
 import { createSeededRandom } from "../../../../../dev/fakes/seededRandom";
 import { minesweeperRules } from "../../../../../src/features/challenge/challenges/minesweeper/minesweeperRules";
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
-import { chooseMinesweeperAction } from "../../../../../test/bots/minesweeperBot";
-import { getOutcome,playTurns } from "../../../../../test/playTurns";
+import { minesweeperBot } from "../../../../../test/bots/minesweeperBot";
+import {
+  getOutcome,
+  playTurns,
+} from "../../../../../test/challenges/playTurns";
 import { listBlockIndexes } from "../../../../../test/solvers/minesweeperSolver";
 
 const tapCell = (cellIndex: number) => ({ type: "tapCell", cellIndex });
@@ -18,7 +21,7 @@ function playActions(actions, difficulty = "easy") {
 }
 
 it.each(DIFFICULTIES)("is won by the bot on %s without flags", (difficulty) => {
-  expect(playTurns(minesweeperRules, chooseMinesweeperAction, difficulty)).toBe(
+  expect(playTurns(minesweeperRules, minesweeperBot, difficulty)).toBe(
     "solved",
   );
 });

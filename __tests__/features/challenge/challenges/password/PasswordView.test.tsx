@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
+import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
 import { advanceBy, pressControl } from "../../../../../test/renderApp";
-import { renderChallenge } from "../../../../../test/renderChallenge";
 import { readPhraseLetters, typePhrase } from "../../../../../test/typePhrase";
 
 it.each(DIFFICULTIES)(

@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter, NativeModules, Platform } from "react-native";
 
+import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
 import { createTestPhone } from "../../../../../test/createTestPhone";
 import { FakeNativeAccelerometer } from "../../../../../test/fakes/FakeNativeAccelerometer";
 import { advanceBy } from "../../../../../test/renderApp";
-import { renderChallenge } from "../../../../../test/renderChallenge";
 import { setAppState } from "../../../../../test/systemEvents";
 
 const UNAVAILABLE_TITLE = "Can't detect shakes";

@@ -1,11 +1,11 @@
 import { createSeededRandom } from "../../../../../dev/fakes/seededRandom";
 import { shakeRules } from "../../../../../src/features/challenge/challenges/shake/shakeRules";
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
-import { chooseShakeAction } from "../../../../../test/bots/shakeBot";
-import { playTurns } from "../../../../../test/playTurns";
+import { shakeBot } from "../../../../../test/bots/shakeBot";
+import { playTurns } from "../../../../../test/challenges/playTurns";
 
 it.each(DIFFICULTIES)("is won by the bot on %s", (difficulty) => {
-  expect(playTurns(shakeRules, chooseShakeAction, difficulty)).toBe("solved");
+  expect(playTurns(shakeRules, shakeBot, difficulty)).toBe("solved");
 });
 
 it.each([

@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 
 import type { SnakeState } from "../../../../../src/features/challenge/challenges/snake/snakeRules";
-import { getSpriteTransform } from "../../../../../test/arcadeField";
 import { snakeBot } from "../../../../../test/bots/snakeBot";
+import { getSpriteTransform } from "../../../../../test/challenges/arcadeField";
+import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
 import { advanceBy } from "../../../../../test/renderApp";
-import { renderChallenge } from "../../../../../test/renderChallenge";
 
 const PLAY_TIMEOUT_MS = 60_000;
 const SWIPE_END_POINTS = {

@@ -7,8 +7,8 @@ import {
 } from "../../../../../src/features/challenge/challenges/snake/snakeRules";
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
 import { snakeBot } from "../../../../../test/bots/snakeBot";
-import { describeRealTimeContract } from "../../../../../test/realTimeContract";
-import { playRealTimeRound } from "../../../../../test/realTimeRun";
+import { describeRealTimeContract } from "../../../../../test/challenges/realTimeContract";
+import { playRealTimeRound } from "../../../../../test/challenges/realTimeRun";
 
 const SEEDS = Array.from({ length: 10 }, (_seed, index) => index + 1);
 

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { getCellHighlight } from "../../../../../src/features/challenge/challenges/sudoku/sudokuRules";
+import { sudokuBot } from "../../../../../test/bots/sudokuBot";
 import {
   getCells,
   listRenderedCellIndexes,
-} from "../../../../../test/boardCells";
-import { chooseSudokuAction } from "../../../../../test/bots/sudokuBot";
+} from "../../../../../test/challenges/boardCells";
+import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
 import { getLastAnnouncement } from "../../../../../test/getLastAnnouncement";
-import { renderChallenge } from "../../../../../test/renderChallenge";
 import { solveBySingles } from "../../../../../test/solvers/sudokuSolver";
 
 const MAX_ACTION_COUNT = 2 * 41;
@@ -31,7 +31,7 @@ it("is solved by tapping the bot's cells and keys", async () => {
     index < MAX_ACTION_COUNT && getState().digits.includes(0);
     index++
   ) {
-    const action = chooseSudokuAction(getState());
+    const action = sudokuBot.getAction(getState());
     fireEvent.press(
       action.type === "selectCell"
         ? cells[action.cellIndex]

@@ -1,6 +1,6 @@
 import { createSeededRandom } from "../../../../../dev/fakes/seededRandom";
 import { generateSudoku } from "../../../../../src/features/challenge/challenges/sudoku/sudokuGenerator";
-import { listSeeds } from "../../../../../test/playTurns";
+import { listSeeds } from "../../../../../test/challenges/playTurns";
 import {
   countSolutions,
   isValidSolution,

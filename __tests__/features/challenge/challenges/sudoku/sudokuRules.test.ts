@@ -4,8 +4,8 @@ import {
   sudokuRules,
 } from "../../../../../src/features/challenge/challenges/sudoku/sudokuRules";
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
-import { chooseSudokuAction } from "../../../../../test/bots/sudokuBot";
-import { playTurns } from "../../../../../test/playTurns";
+import { sudokuBot } from "../../../../../test/bots/sudokuBot";
+import { playTurns } from "../../../../../test/challenges/playTurns";
 
 /** The only given is a 5 in the first cell. */
 const GIVENS = Array(81).fill(0).with(0, 5);
@@ -30,7 +30,7 @@ function listConflictIndexes({ conflicts }) {
 }
 
 it.each(DIFFICULTIES)("is won by the bot on %s", (difficulty) => {
-  expect(playTurns(sudokuRules, chooseSudokuAction, difficulty)).toBe("solved");
+  expect(playTurns(sudokuRules, sudokuBot, difficulty)).toBe("solved");
 });
 
 it.each([

@@ -2,8 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { TetrisState } from "../../../../../src/features/challenge/challenges/tetris/tetrisRules";
 import { tetrisBot } from "../../../../../test/bots/tetrisBot";
+import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
 import { advanceBy, pressControl } from "../../../../../test/renderApp";
-import { renderChallenge } from "../../../../../test/renderChallenge";
 
 const PLAY_TIMEOUT_MS = 60_000;
 const FALL_INTERVAL_MS = 1000;

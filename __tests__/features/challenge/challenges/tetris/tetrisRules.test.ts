@@ -7,11 +7,11 @@ import { tetrisRules } from "../../../../../src/features/challenge/challenges/te
 import { PIECE_TYPES } from "../../../../../src/features/challenge/challenges/tetris/tetrominoes";
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
 import { tetrisBot } from "../../../../../test/bots/tetrisBot";
-import { describeRealTimeContract } from "../../../../../test/realTimeContract";
+import { describeRealTimeContract } from "../../../../../test/challenges/realTimeContract";
 import {
   advanceState,
   playRealTimeRound,
-} from "../../../../../test/realTimeRun";
+} from "../../../../../test/challenges/realTimeRun";
 
 const EMPTY_LINE = "........";
 const VERTICAL_I_AT_LEFT_WALL = { type: "I", rotation: 1, column: -2 };

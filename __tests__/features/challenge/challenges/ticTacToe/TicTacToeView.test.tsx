@@ -1,18 +1,18 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { ticTacToeBot } from "../../../../../test/bots/ticTacToeBot";
 import {
   getCells,
   listRenderedCellIndexes,
-} from "../../../../../test/boardCells";
-import { chooseTicTacToeAction } from "../../../../../test/bots/ticTacToeBot";
+} from "../../../../../test/challenges/boardCells";
+import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
 import { getLastAnnouncement } from "../../../../../test/getLastAnnouncement";
-import { renderChallenge } from "../../../../../test/renderChallenge";
 
 it("is solved by tapping the bot's moves", async () => {
   const { getState, onSolved } = await renderChallenge("ticTacToe", "hard");
 
   for (let moveIndex = 0; moveIndex < 5; moveIndex++) {
-    fireEvent.press(getCells()[chooseTicTacToeAction(getState()).cellIndex]);
+    fireEvent.press(getCells()[ticTacToeBot.getAction(getState()).cellIndex]);
   }
 
   expect(onSolved).toHaveBeenCalledTimes(1);

@@ -2,8 +2,11 @@ import { createSeededRandom } from "../../../../../dev/fakes/seededRandom";
 import { getCandidateReplies } from "../../../../../src/features/challenge/challenges/ticTacToe/opponent";
 import { ticTacToeRules } from "../../../../../src/features/challenge/challenges/ticTacToe/ticTacToeRules";
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
-import { chooseTicTacToeAction } from "../../../../../test/bots/ticTacToeBot";
-import { getOutcome,playTurns } from "../../../../../test/playTurns";
+import { ticTacToeBot } from "../../../../../test/bots/ticTacToeBot";
+import {
+  getOutcome,
+  playTurns,
+} from "../../../../../test/challenges/playTurns";
 import {
   hasWon,
   listEmptyIndexes,
@@ -49,9 +52,7 @@ function countPlayerWins(board, difficulty): number {
 }
 
 it.each(DIFFICULTIES)("is won by the bot on %s", (difficulty) => {
-  expect(playTurns(ticTacToeRules, chooseTicTacToeAction, difficulty)).toBe(
-    "solved",
-  );
+  expect(playTurns(ticTacToeRules, ticTacToeBot, difficulty)).toBe("solved");
 });
 
 it("loses no line of play on Hard", () => {

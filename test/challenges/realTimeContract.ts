@@ -1,9 +1,6 @@
-import type { ChallengeRules } from "../src/features/challenge/contract";
-import {
-  createRealTimeRun,
-  playRealTimeRound,
-  type RealTimeBot,
-} from "./realTimeRun";
+import type { ChallengeRules } from "../../src/features/challenge/contract";
+import type { RealTimeBot } from "../bots/Bot";
+import { createRealTimeRun, playRealTimeRound } from "./realTimeRun";
 
 const DIFFICULTY = "hard";
 const LOG_DURATION_MS = 10_000;

@@ -1,7 +1,7 @@
 import { act } from "@testing-library/react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 
-import type { Direction } from "../src/features/challenge/logic/direction";
+import type { Direction } from "../../src/features/challenge/logic/direction";
 
 const END_POINTS = {
   up: { x: 0, y: -40 },

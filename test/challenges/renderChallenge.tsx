@@ -1,13 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 
-import { AppProviders } from "../src/app/AppProviders";
-import { CHALLENGE_CATALOG } from "../src/features/challenge/catalog";
-import { ChallengeHost } from "../src/features/challenge/components/ChallengeHost";
-import type { ChallengeType, Difficulty } from "../src/models/Challenge";
-import { createAppServices } from "../src/services/appServices";
-import { createTestPhone } from "./createTestPhone";
-import { renderOnPhone } from "./renderApp";
+import { AppProviders } from "../../src/app/AppProviders";
+import { CHALLENGE_CATALOG } from "../../src/features/challenge/catalog";
+import { ChallengeHost } from "../../src/features/challenge/components/ChallengeHost";
+import type { ChallengeType, Difficulty } from "../../src/models/Challenge";
+import { createAppServices } from "../../src/services/appServices";
+import { createTestPhone } from "../createTestPhone";
+import { renderOnPhone } from "../renderApp";
 
 /** Renders one challenge in its real host, on a 390 dp wide phone. */
 export async function renderChallenge<State>(

@@ -1,6 +1,7 @@
-import { createSeededRandom } from "../dev/fakes/seededRandom";
-import type { ChallengeRules } from "../src/features/challenge/contract";
-import type { Difficulty } from "../src/models/Challenge";
+import { createSeededRandom } from "../../dev/fakes/seededRandom";
+import type { ChallengeRules } from "../../src/features/challenge/contract";
+import type { Difficulty } from "../../src/models/Challenge";
+import type { Bot } from "../bots/Bot";
 
 const MAX_ACTION_COUNT = 1000;
 
@@ -19,10 +20,10 @@ export function getOutcome<State>(
   return rules.isLost?.(state) ? "lost" : "playing";
 }
 
-/** Plays one round of turn-based `rules` with the bot `chooseAction`, and returns its outcome. */
+/** Plays one round of turn-based `rules` with `bot`, and returns its outcome. */
 export function playTurns<State, Action>(
   rules: ChallengeRules<State, Action>,
-  chooseAction: (state: State) => Action,
+  bot: Bot<State, Action>,
   difficulty: Difficulty,
   seed = 1,
 ) {
@@ -33,7 +34,7 @@ export function playTurns<State, Action>(
     actionCount < MAX_ACTION_COUNT && getOutcome(rules, state) === "playing";
     actionCount++
   ) {
-    state = rules.applyAction(state, chooseAction(state), random);
+    state = rules.applyAction(state, bot.getAction(state), random);
   }
   return getOutcome(rules, state);
 }

@@ -1,12 +1,13 @@
 import { createStore } from "jotai";
 
-import { createSeededRandom } from "../dev/fakes/seededRandom";
-import type { ChallengeRules } from "../src/features/challenge/contract";
+import { createSeededRandom } from "../../dev/fakes/seededRandom";
+import type { ChallengeRules } from "../../src/features/challenge/contract";
 import {
   createChallengeRunner,
   STEP_MS,
-} from "../src/features/challenge/logic/challengeRunner";
-import type { Difficulty } from "../src/models/Challenge";
+} from "../../src/features/challenge/logic/challengeRunner";
+import type { Difficulty } from "../../src/models/Challenge";
+import type { RealTimeBot } from "../bots/Bot";
 
 interface RealTimeRunOptions {
   difficulty?: Difficulty;
@@ -41,13 +42,6 @@ export function createRealTimeRun<State, Action>(
       }
     },
   };
-}
-
-export interface RealTimeBot<State, Action> {
-  /** Returns the next action, or null for no input. */
-  getAction(state: State): Action | null;
-  /** The time between two calls of `getAction`. */
-  intervalMs: number;
 }
 
 /** Lets `bot` play until it wins, loses the first round or reaches `timeoutMs`. */
