@@ -40,9 +40,7 @@ test("moves the piece to the wall while a key is held", async ({ page }) => {
   await page.clock.runFor(900);
   await touch.endTouch();
 
-  const board = await page
-    .getByRole("img", { name: "Tetris board" })
-    .boundingBox();
+  const board = await page.getByRole("img", { name: "Board" }).boundingBox();
   const blocks = page.getByTestId("tetris-falling-block");
   const { width: cellSize } = await blocks.first().boundingBox();
   const leftmostX = Math.min(...(await listCenters(blocks)).map(({ x }) => x));

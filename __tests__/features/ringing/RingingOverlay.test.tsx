@@ -235,6 +235,25 @@ describe("Type words instead", () => {
       expect(crashReporter.reports).toEqual([error]);
     });
 
+    it("shows the title of the fallback", async () => {
+      await openChallenge("math");
+      jest.spyOn(mathRules, "applyAction").mockImplementation(throwError);
+
+      await pressControl("7");
+
+      expect(screen.getByRole("heading", { name: "Password" })).toBeVisible();
+    });
+
+    it("is not offered after the replacement", async () => {
+      await openChallenge("math");
+      jest.spyOn(mathRules, "applyAction").mockImplementation(throwError);
+      await pressControl("7");
+
+      await advanceBy(600_000);
+
+      expect(isOffered()).toBe(false);
+    });
+
     it("replaces it and reports an error at mount", async () => {
       // React logs each error that a boundary catches.
       jest.spyOn(console, "error").mockImplementation();

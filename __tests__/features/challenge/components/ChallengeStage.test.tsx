@@ -133,18 +133,6 @@ describe("the frame loop", () => {
     expect(stage.advanceTime).not.toHaveBeenCalled();
   });
 
-  it("resumes in the foreground without simulating the background time", async () => {
-    await startTimerStage();
-    await setAppState("background");
-    await advanceBy(5000);
-
-    await setAppState("active");
-    await advanceBy(16);
-
-    expect(getElapsedMs()).toBeGreaterThan(0);
-    expect(getElapsedMs()).toBeLessThanOrEqual(50);
-  });
-
   it("reports a win once", async () => {
     const { onSolved } = await startTimerStage({ solvedAtMs: 100 });
 
@@ -164,6 +152,56 @@ describe("the frame loop", () => {
 
     expect(onError).toHaveBeenCalledWith(error);
   });
+});
+
+describe.each([
+  [
+    "in the background",
+    (_stage, isInterrupted) =>
+      setAppState(isInterrupted ? "background" : "active"),
+  ],
+  [
+    "inactive",
+    (stage, isInterrupted) => stage.setProps({ isActive: !isInterrupted }),
+  ],
+  [
+    "hidden",
+    (stage, isInterrupted) => stage.setProps({ isHidden: isInterrupted }),
+  ],
+])("a round that was %s", (_condition, setInterrupted) => {
+  beforeEach(async () => {
+    const stage = await startTimerStage();
+    await advanceBy(160);
+    await setInterrupted(stage, true);
+    await advanceBy(5000);
+    await setInterrupted(stage, false);
+  });
+
+  it("keeps its state until the next touch", async () => {
+    await advanceBy(1000);
+
+    expect(getElapsedMs()).toBe(160);
+  });
+
+  it("shows the hint", () => {
+    expect(screen.getByText(/^Tap anywhere/)).toBeVisible();
+  });
+
+  it("resumes on a touch without simulating the interruption", async () => {
+    await pressControl("Field");
+    await advanceBy(80);
+
+    expect(getElapsedMs()).toBe(240);
+  });
+});
+
+it("reports an action that changes no state as input while the stage is inactive", async () => {
+  const { onInput, setProps } = await renderTimerStage();
+  setProps({ isActive: false });
+
+  await pressControl("Field");
+
+  expect(onInput).toHaveBeenCalledTimes(1);
 });
 
 describe("the round after a loss", () => {

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { Icon, Text } from "react-native-paper";
@@ -6,6 +6,7 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { MIN_TOUCH_SIZE, radii, spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/theme";
+import { useMeasuredSize } from "../hooks/useMeasuredSize";
 import { FIELD_HEIGHT, FIELD_WIDTH } from "../logic/arcadeField";
 import { BOARD_MARGIN } from "./BoardArea";
 
@@ -22,6 +23,8 @@ interface ArcadeFieldProps {
 
 /** The `deltaX` of one screen reader adjustment. */
 const ADJUSTMENT_DISTANCE = 45;
+/** In dp. A resting thumb sends shorter movements, which as input would keep the alarm muted. */
+const MIN_DRAG_DISTANCE = 2;
 
 /**
  * Scales the field to fit its parent, all of which receives touches. A touch pad fills the free
@@ -40,6 +43,8 @@ export function ArcadeField({
     width: initialWidth,
     height: (initialWidth * FIELD_HEIGHT) / FIELD_WIDTH,
   });
+  const measureProps = useMeasuredSize(setAreaSize);
+  const reportedTranslationRef = useRef(0);
   const scale = Math.min(width / FIELD_WIDTH, height / FIELD_HEIGHT);
   const padTop = FIELD_HEIGHT * scale + spacing.sm;
 
@@ -47,8 +52,17 @@ export function ArcadeField({
     testID: "arcade-field",
     runOnJS: true,
     minDistance: 0,
-    onBegin: () => onTouchDown(),
-    onUpdate: ({ changeX }) => onDrag?.(changeX / scale),
+    onBegin: () => {
+      reportedTranslationRef.current = 0;
+      onTouchDown();
+    },
+    onUpdate: ({ translationX }) => {
+      const deltaX = translationX - reportedTranslationRef.current;
+      if (Math.abs(deltaX) >= MIN_DRAG_DISTANCE) {
+        reportedTranslationRef.current = translationX;
+        onDrag?.(deltaX / scale);
+      }
+    },
   });
   const accessibilityHandlers: Record<string, () => void> = {
     activate: onTouchDown,
@@ -61,6 +75,7 @@ export function ArcadeField({
   return (
     <GestureDetector gesture={panGesture}>
       <View
+        {...measureProps}
         accessible
         collapsable={false}
         role="button"
@@ -72,7 +87,6 @@ export function ArcadeField({
         onAccessibilityAction={({ nativeEvent }) =>
           accessibilityHandlers[nativeEvent.actionName]()
         }
-        onLayout={({ nativeEvent }) => setAreaSize(nativeEvent.layout)}
       >
         <View style={[styles.field, { transform: [{ scale }] }]}>
           {children}

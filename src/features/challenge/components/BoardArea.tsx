@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { spacing } from "../../../theme/spacing";
+import { useMeasuredSize } from "../hooks/useMeasuredSize";
 
 /** The space between a challenge's view and each side of the screen. */
 export const BOARD_MARGIN = spacing.sm;
@@ -20,15 +21,12 @@ export function BoardArea({ aspectRatio, renderBoard }: BoardAreaProps) {
     Math.floor(useSafeAreaFrame().width - 2 * BOARD_MARGIN),
   );
 
+  const measureProps = useMeasuredSize(({ width, height }) =>
+    setBoardWidth(Math.floor(Math.min(width, height * aspectRatio))),
+  );
+
   return (
-    <View
-      style={styles.area}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setBoardWidth(
-          Math.floor(Math.min(layout.width, layout.height * aspectRatio)),
-        )
-      }
-    >
+    <View {...measureProps} style={styles.area}>
       <View style={[StyleSheet.absoluteFill, styles.content]}>
         {renderBoard(boardWidth)}
       </View>

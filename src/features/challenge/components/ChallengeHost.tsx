@@ -11,6 +11,8 @@ import { type ChallengeControlProps, ChallengeStage } from "./ChallengeStage";
 interface ChallengeHostProps extends ChallengeOption, ChallengeControlProps {
   /** Replaces the challenge with five one-word Password rounds. */
   usesFallback?: boolean;
+  /** Called when the challenge has thrown and the fallback replaces it. */
+  onFailed?(): void;
 }
 
 /** Hosts a challenge. If it throws, the error is reported and the fallback replaces it. */
@@ -18,6 +20,7 @@ export function ChallengeHost({
   challengeType,
   difficulty,
   usesFallback = false,
+  onFailed,
   ...controlProps
 }: ChallengeHostProps) {
   const { t } = useTranslation();
@@ -28,9 +31,10 @@ export function ChallengeHost({
   function handleError(error: unknown) {
     crashReporter.record(error);
     setHasFailed(true);
+    onFailed?.();
   }
 
-  if (usesFallback || hasFailed || getDefinition === undefined) {
+  if (usesFallback || hasFailed) {
     return (
       <ChallengeStage
         {...controlProps}

@@ -1,9 +1,10 @@
 import { useAtomValue } from "jotai";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
+import { useIsAppActive } from "../../../hooks/useIsAppActive";
 import { useLatestCallback } from "../../../hooks/useLatestCallback";
 import { useServices } from "../../../hooks/useServices";
 import type { Difficulty } from "../../../models/Challenge";
@@ -17,7 +18,7 @@ import { ChallengeHeader } from "./ChallengeHeader";
 import { ChallengeMessage } from "./ChallengeMessage";
 
 export interface ChallengeControlProps {
-  /** While false, time stands still. Actions are still accepted. */
+  /** While false, time does not advance. Actions are still accepted. */
   isActive: boolean;
   /** While true, the view is unmounted and the progress is kept. */
   isHidden?: boolean;
@@ -51,6 +52,7 @@ export function ChallengeStage({
   const { t } = useTranslation();
   const { store, dependencies } = useServices();
   const { clock, random } = dependencies;
+  const isAppActive = useIsAppActive();
   const [{ rules, View, hintKey, lossKey }] = useState(getDefinition);
   const [runner] = useState(() =>
     createChallengeRunner(rules, difficulty, random, store),
@@ -85,10 +87,18 @@ export function ChallengeStage({
   const handleUnavailable = useLatestCallback(() => onUnavailable?.());
 
   const isRealTime = rules.advanceTime !== undefined;
+  const canAdvanceTime = isActive && isAppActive && !isHidden;
   useFrameLoop(
-    isRealTime && isActive && !isHidden && phase === "playing",
+    isRealTime && canAdvanceTime && phase === "playing",
     handleFrame,
   );
+
+  // A game that resumed by itself could be lost before the user touches it.
+  useEffect(() => {
+    if (isRealTime && !canAdvanceTime) {
+      runner.pauseRound();
+    }
+  }, [canAdvanceTime, isRealTime, runner]);
 
   const view = useMemo(
     () => (
@@ -105,7 +115,9 @@ export function ChallengeStage({
   if (isHidden) {
     return null;
   }
-  const messageKey = lossCount > 0 && lossKey !== undefined ? lossKey : hintKey;
+  const isAfterLoss = phase === "waiting" && lossCount > 0;
+  const needsAction = phase === "waiting" || phase === "paused";
+  const messageKey = isAfterLoss && lossKey !== undefined ? lossKey : hintKey;
   return (
     <>
       <ChallengeHeader
@@ -115,8 +127,8 @@ export function ChallengeStage({
         stateAtom={runner.stateAtom}
       />
       <ChallengeMessage
-        message={phase === "waiting" ? t(messageKey) : ""}
-        isError={lossCount > 0}
+        message={needsAction ? t(messageKey) : ""}
+        isError={isAfterLoss}
       />
       <Animated.View style={[styles.view, shakeStyle]}>{view}</Animated.View>
     </>

@@ -1,13 +1,9 @@
 import { useEffect } from "react";
 
-import { useIsAppActive } from "../../../hooks/useIsAppActive";
-
-/** Calls `onFrame` once a frame while `isEnabled` is true and the app is active. */
+/** Calls `onFrame` once a frame while `isEnabled` is true. */
 export function useFrameLoop(isEnabled: boolean, onFrame: () => void): void {
-  const isRunning = useIsAppActive() && isEnabled;
-
   useEffect(() => {
-    if (!isRunning) {
+    if (!isEnabled) {
       return;
     }
     function handleFrame() {
@@ -16,5 +12,5 @@ export function useFrameLoop(isEnabled: boolean, onFrame: () => void): void {
     }
     let frameId = requestAnimationFrame(handleFrame);
     return () => cancelAnimationFrame(frameId);
-  }, [isRunning, onFrame]);
+  }, [isEnabled, onFrame]);
 }

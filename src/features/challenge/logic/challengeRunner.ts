@@ -10,8 +10,8 @@ export const STEP_MS = 4;
 const MAX_FRAME_MS = 50;
 
 interface Round {
-  /** `waiting` lasts until the round's first action. */
-  phase: "waiting" | "playing" | "solved";
+  /** `waiting` lasts until the round's first action, and `paused` until the next action. */
+  phase: "waiting" | "playing" | "paused" | "solved";
   lossCount: number;
 }
 
@@ -22,6 +22,8 @@ export interface ChallengeRunner<State = unknown, Action = unknown> {
   applyAction(action: Action, nowMs: number): void;
   /** Runs every whole step up to `nowMs`. */
   advanceTo(nowMs: number): void;
+  /** Stops the time of a round in play until the next action. */
+  pauseRound(): void;
 }
 
 /** Runs `rules` through fixed time steps, losses and restarts, and publishes the result to `store`. */
@@ -77,7 +79,7 @@ export function createChallengeRunner<State, Action>(
 
   function applyAction(action: Action, nowMs: number) {
     const round = store.get(roundAtom);
-    if (round.phase === "waiting") {
+    if (round.phase === "waiting" || round.phase === "paused") {
       previousNowMs = nowMs;
       unsimulatedMs = 0;
       store.set(roundAtom, { ...round, phase: "playing" });
@@ -89,5 +91,12 @@ export function createChallengeRunner<State, Action>(
     }
   }
 
-  return { stateAtom, roundAtom, applyAction, advanceTo };
+  function pauseRound() {
+    const round = store.get(roundAtom);
+    if (round.phase === "playing") {
+      store.set(roundAtom, { ...round, phase: "paused" });
+    }
+  }
+
+  return { stateAtom, roundAtom, applyAction, advanceTo, pauseRound };
 }

@@ -76,6 +76,7 @@ export function SessionFlow({ session, onSolved }: SessionFlowProps) {
           usesFallback={usesFallback}
           fallbackButton={fallbackButton}
           onBack={handleBack}
+          onFailed={() => setUsesFallback(true)}
           onSolved={onSolved}
           onUnavailable={() => setIsChallengeUnavailable(true)}
         />

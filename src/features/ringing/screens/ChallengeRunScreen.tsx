@@ -16,6 +16,7 @@ interface ChallengeRunScreenProps {
   usesFallback: boolean;
   fallbackButton: ReactNode;
   onBack(): void;
+  onFailed(): void;
   onSolved(): void;
   onUnavailable(): void;
 }
@@ -26,6 +27,7 @@ export function ChallengeRunScreen({
   usesFallback,
   fallbackButton,
   onBack,
+  onFailed,
   onSolved,
   onUnavailable,
 }: ChallengeRunScreenProps) {
@@ -55,6 +57,7 @@ export function ChallengeRunScreen({
           isHidden={isHidden}
           usesFallback={usesFallback}
           onInput={commands.reportInput}
+          onFailed={onFailed}
           onSolved={onSolved}
           onUnavailable={onUnavailable}
         />

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { breakoutBot } from "../../../../../test/bots/breakoutBot";
 import {
@@ -6,6 +6,7 @@ import {
   getSpriteTransform,
   getSvgProps,
   tapField,
+  touchField,
 } from "../../../../../test/challenges/arcadeField";
 import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
 import { advanceBy } from "../../../../../test/renderApp";
@@ -57,6 +58,21 @@ it("converts a drag from dp to field units", async () => {
   dragOnField(20);
 
   expect(getState().paddleX).toBe(220);
+});
+
+it("does not report the jitter of a resting thumb as input", async () => {
+  const { onInput } = await renderBreakout();
+  const gesture = touchField();
+  onInput.mockClear();
+
+  act(() => {
+    gesture.activate({ translationX: 0 });
+    [0, 0.7, -0.4, 1.1].forEach((translationX) =>
+      gesture.update({ translationX }),
+    );
+  });
+
+  expect(onInput).not.toHaveBeenCalled();
 });
 
 it.each([
