@@ -41,6 +41,17 @@ export interface SystemAlarmPlan {
   alarmsToCancel: SystemAlarm[];
 }
 
+/** A weekly alert lists no time, so it takes that of its alarm's open occurrence. */
+function getAlertStartMs(
+  { systemAlarmId, fireAtMs }: SystemAlarm,
+  { schedulePlan, openOccurrences }: PlannerInput,
+): number {
+  const { alarmId } =
+    schedulePlan.pendingPrimaries.get(systemAlarmId) ?? openOccurrences[0];
+  const occurrence = openOccurrences.find((open) => open.alarmId === alarmId);
+  return fireAtMs ?? occurrence?.fireAtMs ?? -Infinity;
+}
+
 /** Returns the alert that can be assumed audible. Overlapping alerts may all be silent. */
 function findSoundingAlert(input: PlannerInput): SystemAlarm | undefined {
   const { nowMs, openOccurrences, mute, systemAlarms, hasAppStateChanged } =
@@ -49,11 +60,14 @@ function findSoundingAlert(input: PlannerInput): SystemAlarm | undefined {
   if (openOccurrences.length === 0 || mute !== null || alerts.length !== 1) {
     return undefined;
   }
-  const startedAtMs =
-    alerts[0].fireAtMs ?? openOccurrences[openOccurrences.length - 1].fireAtMs;
+  const startedAtMs = getAlertStartMs(alerts[0], input);
+  // An alert does not regain the sound after a later one has ended.
+  const wasOverlapped = openOccurrences.some(
+    ({ fireAtMs }) => fireAtMs > startedAtMs && fireAtMs <= nowMs,
+  );
   const mayBeSilenced =
     hasAppStateChanged && nowMs - startedAtMs >= MIN_REPLACED_ALERT_AGE_MS;
-  return mayBeSilenced ? undefined : alerts[0];
+  return wasOverlapped || mayBeSilenced ? undefined : alerts[0];
 }
 
 /** Prefers a pending fixed alarm: a new refire on each change event would never become due. */

@@ -53,6 +53,39 @@ function listRingTimestamps(
     .filter((timestampMs) => timestampMs <= nowMs);
 }
 
+/**
+ * Returns the occurrences that rang before their entry's `activeFromMs`, which happens after the
+ * clock is set back. The proof is the entry's alerting primary, or a press from before that time.
+ */
+function listEarlyOccurrences(
+  { nowMs, systemAlarms, intentEvents }: SystemSnapshot,
+  { entries, pendingPrimaries }: SchedulePlan,
+  timeZone: TimeZone,
+): Occurrence[] {
+  const alertingAlarmIds = systemAlarms
+    .filter(({ state }) => state === "alerting")
+    .map(({ systemAlarmId }) => pendingPrimaries.get(systemAlarmId)?.alarmId);
+  return entries
+    .filter((entry) => entry.kind === "localTime")
+    .flatMap((entry) => {
+      const earlyEvent = intentEvents.find(
+        ({ alarmId, occurredAtMs }) =>
+          alarmId === entry.alarmId && occurredAtMs < entry.activeFromMs,
+      );
+      const rangAtMs = alertingAlarmIds.includes(entry.alarmId)
+        ? nowMs
+        : earlyEvent?.occurredAtMs;
+      if (rangAtMs === undefined) {
+        return [];
+      }
+      return listPreviousOccurrences(
+        [{ ...entry, activeFromMs: 0 }],
+        rangAtMs,
+        timeZone,
+      ).filter(({ fireAtMs }) => rangAtMs - fireAtMs <= MAX_DELIVERY_DELAY_MS);
+    });
+}
+
 /** Returns the occurrences that are deliverable now, or were while the phone rang. */
 function listDeliveredOccurrences(
   snapshot: SystemSnapshot,
@@ -71,8 +104,7 @@ function listDeliveredOccurrences(
       return occurrences.filter(
         ({ fireAtMs }) => timestampMs - fireAtMs <= MAX_DELIVERY_DELAY_MS,
       );
-    })
-    .sort(compareFireTimes);
+    });
 }
 
 /** An alarm that is still ringing absorbs its own next occurrence. A new alarm ends a pause. */
@@ -134,14 +166,21 @@ export function trackOccurrences(
   timeZone: TimeZone,
 ): AdapterState {
   const { nowMs, intentEvents } = snapshot;
-  const firedState = listDeliveredOccurrences(
+  const earlyOccurrences = listEarlyOccurrences(
     snapshot,
     schedulePlan,
     timeZone,
-  ).reduce(
-    (current, occurrence) => fireOccurrence(current, occurrence, nowMs),
-    state,
+  ).filter(
+    ({ alarmId }) =>
+      !state.openOccurrences.some((open) => open.alarmId === alarmId),
   );
+  const firedState = listDeliveredOccurrences(snapshot, schedulePlan, timeZone)
+    .concat(earlyOccurrences)
+    .sort(compareFireTimes)
+    .reduce(
+      (current, occurrence) => fireOccurrence(current, occurrence, nowMs),
+      state,
+    );
   if (firedState.openOccurrences.length === 0 || intentEvents.length === 0) {
     return firedState;
   }
