@@ -14,7 +14,7 @@ import { listOpenSessions } from "./sessionQueue";
 
 type Occurrences = readonly FiredOccurrence[];
 
-/** A future `accountedUntilLocalMs` holds only as far as the system remembers a dismissal. */
+/** A future `accountedUntilLocalMs` holds only as far as the system remembers an occurrence. */
 export function clampAccountedTimes(
   state: StoredState,
   occurrences: Occurrences,
@@ -25,13 +25,10 @@ export function clampAccountedTimes(
     if (alarm.accountedUntilLocalMs <= nowLocalMs) {
       return alarm;
     }
-    const dismissedLocalTimesMs = occurrences
-      .filter(
-        ({ alarmId, dismissedAtMs }) =>
-          alarmId === alarm.id && dismissedAtMs !== null,
-      )
+    const firedLocalTimesMs = occurrences
+      .filter(({ alarmId }) => alarmId === alarm.id)
       .map(({ occurrenceId }) => getScheduledMs(occurrenceId));
-    const maxLocalMs = Math.max(nowLocalMs, ...dismissedLocalTimesMs);
+    const maxLocalMs = Math.max(nowLocalMs, ...firedLocalTimesMs);
     return alarm.accountedUntilLocalMs > maxLocalMs
       ? { ...alarm, accountedUntilLocalMs: maxLocalMs }
       : alarm;
@@ -89,9 +86,8 @@ export function applyUnrecordedDismissals(
     if (alarmIndex === undefined || dismissedAtMs === null) {
       continue;
     }
-    const alarm = nextState.alarms[alarmIndex];
     const scheduledMs = getScheduledMs(occurrenceId);
-    if (scheduledMs <= alarm.accountedUntilLocalMs) {
+    if (scheduledMs <= state.alarms[alarmIndex].accountedUntilLocalMs) {
       continue;
     }
     // A ringing alarm absorbs its next occurrence, which is not a solve.
@@ -99,7 +95,7 @@ export function applyUnrecordedDismissals(
       ? patchAlarm(nextState, alarmId, { accountedUntilLocalMs: scheduledMs })
       : applyAlarmDismissal(
           nextState,
-          alarm,
+          nextState.alarms[alarmIndex],
           { occurrenceId, dismissedAtMs },
           context,
         );
