@@ -49,6 +49,42 @@ describe("on iOS", () => {
     await expect(run).resolves.toBeDefined();
   });
 
+  it.each([
+    ["is alerting", ["wait", 1000]],
+    ["was stopped", ["pressSystemStop"]],
+  ])(
+    "an alarm that %s before its save time needs a solve after the clock is set back",
+    async (_title, step: Step) => {
+      const simulation = await runSteps(options, [
+        CREATE_DAILY_ALARM,
+        ["killApp"],
+        ["moveClock", -DAY_MS],
+        WAIT_FOR_RING,
+        step,
+        ["openApp"],
+      ]);
+
+      expect(simulation.getActiveSession()).toMatchObject({
+        firedAt: "2027-01-10T07:00:00.000Z",
+      });
+    },
+  );
+
+  it("opening the app replaces a silent alert that a swiped one had overlapped", async () => {
+    const { phone } = await runSteps(options, [
+      CREATE_DAILY_ALARM,
+      ["createAlarm", { minute: 1 }],
+      ["killApp"],
+      WAIT_FOR_RING,
+      WAIT_FOR_RING,
+      ["loseIosStop"],
+      ["openApp"],
+      ["wait", 3000],
+    ]);
+
+    expect(phone.device.isAudible()).toBe(true);
+  });
+
   it("a zone change that repeats two dismissed dates rings neither again", async () => {
     const { phone } = await runSteps(
       options,
@@ -77,6 +113,24 @@ describe.each(PLATFORM_NAMES)("on %s", (platformName) => {
       ["moveClock", -MINUTE_MS],
       ["completeChallenge"],
       ["leaveApp"],
+    ]);
+
+    expect(phone.platform.getNextSystemAlarmMs()).toBe(
+      phone.nowMs + 7 * MINUTE_MS,
+    );
+  });
+
+  it("a solve that storage missed gets its wake-up check, not that of an absorbed occurrence", async () => {
+    const { phone } = await runSteps({ platformName }, [
+      ["createAlarm", { repeatDays: EVERY_DAY, wakeUpCheckEnabled: true }],
+      ["failStorage", ["write", 100]],
+      WAIT_FOR_RING,
+      ["rebootPhone", DAY_MS],
+      ["failStorage", ["read", 1]],
+      ["sendInputs", [20_000]],
+      ["completeChallenge"],
+      ["leaveApp"],
+      ["openApp"],
     ]);
 
     expect(phone.platform.getNextSystemAlarmMs()).toBe(

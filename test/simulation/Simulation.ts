@@ -28,6 +28,7 @@ export class Simulation {
   readonly phone: SimulatedPhone;
   readonly model: AlarmModel;
   readonly counters: Counters;
+  readonly soundMonitor = new SoundMonitor(this);
   areEventsReliable = true;
   createdAlarmCount = 0;
   /** What the Undo button of the last deletion would restore. */
@@ -36,7 +37,6 @@ export class Simulation {
   hasUnstoredSolve = false;
   /** The app is visible, and has been told of everything that the system did. */
   private isAppSynced = false;
-  private readonly soundMonitor = new SoundMonitor(this);
   private readonly activeWaivers = new Map<string, ExceptionName | null>();
 
   constructor(options: PhoneOptions) {
@@ -56,6 +56,10 @@ export class Simulation {
 
   /** Resolves with whether the app is open, which it is not if a kill interrupted it. */
   async openApp(): Promise<boolean> {
+    // The model learns of a session that an alert at the wrong time opened only through a sync.
+    if (this.model.sessionException !== null && !this.isAppSynced) {
+      await this.leaveApp();
+    }
     if (this.phone.services === null) {
       await this.advanceTime(LAUNCH_DURATION_MS);
     }
@@ -141,11 +145,9 @@ export class Simulation {
     }
     if (this.isAppSynced) {
       checkSessions(this);
+      model.markAbsorbableOccurrences(phone.nowMs);
       this.updateEndedOccurrences();
-      model.pendingFaults.clear();
-      if (!model.hasAlarmPermission) {
-        model.pendingFaults.add("permissionRevoked");
-      }
+      model.clearFaults();
     }
     if (model.isIos && (hasSynced || phone.services !== null)) {
       model.trackFixedWeekdays(phone.nowMs, isScheduleSynced);

@@ -18,8 +18,15 @@ export class SoundMonitor {
   private isInSilence = false;
   /** Whether the current silence interrupted a sound. */
   private wasAudible = false;
+  private lastMute = { uptimeMs: -Infinity, nowMs: -Infinity };
 
   constructor(private readonly simulation: Simulation) {}
+
+  /** Records a Stop or an input, which allows 30 s of silence. */
+  recordMute() {
+    const { uptimeMs, nowMs } = this.simulation.phone;
+    this.lastMute = { uptimeMs, nowMs };
+  }
 
   /** Returns the exception that allows a wrong sound, or null if the sound is right. */
   checkSound(): ExceptionName | null {
@@ -44,8 +51,11 @@ export class SoundMonitor {
       this.wasAudible = false;
       return null;
     }
-    if (phone.uptimeMs - model.lastMuteUptimeMs < MAX_SILENCE_MS) {
+    if (phone.uptimeMs - this.lastMute.uptimeMs < MAX_SILENCE_MS) {
       return null;
+    }
+    if (this.getMuteRemainderOnClockMs() > 0) {
+      return "wrongClock";
     }
     const isFirstRing =
       ring.isOnTime && ring.fireAtMs === phone.nowMs && model.rings.size === 1;
@@ -62,21 +72,38 @@ export class SoundMonitor {
   /** A synced app has to restore the sound that a fault silenced. */
   endSilenceException() {
     const { model } = this.simulation;
+    // Of two alerts from the same instant, the app cannot tell which one had the sound.
+    const fireTimesMs = new Set(
+      Array.from(model.rings.values(), ({ fireAtMs }) => fireAtMs),
+    );
+    if (
+      model.silenceException === "iosUnreportedStop" &&
+      fireTimesMs.size < model.rings.size
+    ) {
+      return;
+    }
     this.isInSilence &&= model.silenceException === null;
     model.silenceException = null;
   }
 
   /** Returns the time until an allowed silence ends, or Infinity. */
   getNextDeadlineDelayMs(): number {
-    const { phone, model } = this.simulation;
+    const { phone } = this.simulation;
     if (!this.isInSilence) {
       return Infinity;
     }
     const deadlinesMs = [
-      model.lastMuteUptimeMs + MAX_SILENCE_MS,
+      this.lastMute.uptimeMs + MAX_SILENCE_MS,
+      phone.uptimeMs + this.getMuteRemainderOnClockMs(),
       this.getRestartDeadlineMs(),
     ].filter((deadlineMs) => deadlineMs > phone.uptimeMs);
     return Math.min(...deadlinesMs) - phone.uptimeMs;
+  }
+
+  /** A clock that was set back passes through the last mute again. */
+  private getMuteRemainderOnClockMs(): number {
+    const elapsedMs = this.simulation.phone.nowMs - this.lastMute.nowMs;
+    return elapsedMs < 0 ? 0 : MAX_SILENCE_MS - elapsedMs;
   }
 
   private getRestartDeadlineMs(): number {

@@ -21,20 +21,32 @@ export function formatModelAlarm({ id, draft, skippedLocalMs }: ModelAlarm) {
   return formatRecord({ id, skippedEpochDay, ...draft });
 }
 
-/** Checks the Alarm List against every confirmed edit. After a launch, the list is what storage held. */
-export function checkSavedAlarms({ phone, model }: Simulation) {
-  const records = phone.services.store.get(savedAlarmsAtom);
+/** A one-time alarm whose solve storage missed stays on if it is ringing again, or if `mayStayOn`. */
+function waiveLostSwitchOffs({ model, counters }: Simulation, records) {
   const alarms = model.schedule.alarms.map((alarm) => {
-    // A solved one-time alarm that a stale schedule rang again stays on until that solve too.
-    const isOnAgain =
-      alarm.draft.repeatDays.length === 0 &&
-      model.rings.has(alarm.id) &&
-      records.some(({ id, enabled }) => id === alarm.id && enabled);
-    return isOnAgain
-      ? { ...alarm, draft: { ...alarm.draft, enabled: true } }
-      : alarm;
+    const { id, draft, mayStayOn } = alarm;
+    const isWaived =
+      !draft.enabled &&
+      draft.repeatDays.length === 0 &&
+      (mayStayOn || model.rings.has(id)) &&
+      records.some((record) => record.id === id && record.enabled);
+    if (!isWaived) {
+      return alarm;
+    }
+    counters.countWaivedInterval(
+      mayStayOn ? "wrongClock" : "storageUnreadable",
+    );
+    return { ...alarm, draft: { ...draft, enabled: true } };
   });
   model.schedule = { ...model.schedule, alarms };
+}
+
+/** Checks the Alarm List against every confirmed edit. After a launch, the list is what storage held. */
+export function checkSavedAlarms(simulation: Simulation) {
+  const { phone, model } = simulation;
+  const records = phone.services.store.get(savedAlarmsAtom);
+  waiveLostSwitchOffs(simulation, records);
+  const { alarms } = model.schedule;
   const actual = records.map(formatRecord).sort().join("; ");
   const expected = alarms.map(formatModelAlarm).sort().join("; ");
   if (actual !== expected) {

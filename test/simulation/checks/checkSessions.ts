@@ -4,7 +4,6 @@ import { Violation } from "../invariants";
 import type { AlarmModel, ModelRing } from "../model/AlarmModel";
 import type { Simulation } from "../Simulation";
 
-/** On iOS, an alert at the wrong time can open an occurrence that the model took as missed. */
 function assertSessionExpected(
   { model, counters }: Simulation,
   session: RingSession,
@@ -20,10 +19,8 @@ function assertSessionExpected(
   if (ring?.earlierOccurrenceIds.includes(occurrenceId)) {
     return;
   }
-  const exception = (["iosTimeChange", "iosReplayedStop"] as const).find(
-    (name) => model.pendingFaults.has(name),
-  );
-  if (exception === undefined) {
+  const exception = model.sessionException;
+  if (exception === null) {
     throw new Violation("noUnexpectedRing", `${occurrenceId} has a session`);
   }
   counters.countOptionalOccurrence(exception);

@@ -44,7 +44,10 @@ export class AlarmModel {
   readonly pendingFaults = new Set<ExceptionName>();
   /** Allows silence until the next sound or sync. */
   silenceException: ExceptionName | null = null;
-  lastMuteUptimeMs = -Infinity;
+  /** Lets an iOS alert at the wrong time open a missed occurrence, until a sync finds no ring. */
+  sessionException: ExceptionName | null = null;
+  /** The highest wall-clock reading just before a clock or zone change. */
+  repeatedUntilLocalMs = 0;
   isPoweredOn = true;
   hasAlarmPermission = true;
   hasNotificationPermission = true;
@@ -123,6 +126,30 @@ export class AlarmModel {
     }
   }
 
+  /** Call it before the change. */
+  recordTimeChange(nowMs: number) {
+    this.repeatedUntilLocalMs = Math.max(
+      this.repeatedUntilLocalMs,
+      this.calendar.getLocalMs(nowMs),
+    );
+    if (this.isIos) {
+      this.pendingFaults.add("iosTimeChange");
+      this.sessionException = "iosTimeChange";
+      this.waiveUnseenIosRings("iosTimeChange");
+    }
+  }
+
+  /** A sync of the app repairs what the faults have left. */
+  clearFaults() {
+    this.pendingFaults.clear();
+    if (!this.hasAlarmPermission) {
+      this.pendingFaults.add("permissionRevoked");
+    }
+    if (this.rings.size === 0) {
+      this.sessionException = null;
+    }
+  }
+
   addStaleSchedule(schedule: Schedule, exception: ExceptionName) {
     this.staleSchedules.push({ schedule, exception });
     this.pendingFaults.add(exception);
@@ -140,6 +167,18 @@ export class AlarmModel {
   absorbOccurrence(occurrenceId: string, nowMs: number) {
     this.endTimesMs.set(occurrenceId, nowMs);
     this.forgettableIds.add(occurrenceId);
+  }
+
+  /** On iOS, a ringing alarm may also absorb an occurrence that is more than 60 minutes late. */
+  markAbsorbableOccurrences(nowMs: number) {
+    if (this.isIos && this.rings.size > 0) {
+      this.listUpcoming(nowMs - DAY_MS)
+        .filter(
+          ({ sourceId, fireAtMs }) =>
+            this.rings.has(sourceId) && fireAtMs <= nowMs,
+        )
+        .forEach(({ occurrenceId }) => this.forgettableIds.add(occurrenceId));
+    }
   }
 
   /** A dismissal more than 3 hours in the future came from a wrong clock. */
@@ -221,7 +260,7 @@ export class AlarmModel {
     }
     const isWeekly =
       alarm && !this.fixedWeekdayKeys.has(getWeekdayKey(alarm.id, scheduledMs));
-    return isOnTime && isWeekly ? null : "iosTimeChange";
+    return isOnTime && isWeekly && !isBeforeSave ? null : "iosTimeChange";
   }
 
   private openRing(
@@ -240,7 +279,12 @@ export class AlarmModel {
     const earlierOccurrenceIds = ring
       ? [...ring.earlierOccurrenceIds, ring.occurrenceId]
       : [];
-    this.rings.set(due.sourceId, { ...due, exception, earlierOccurrenceIds });
+    this.rings.set(due.sourceId, {
+      ...due,
+      isOnTime: due.isOnTime && exception === null,
+      exception,
+      earlierOccurrenceIds,
+    });
     this.firedSourceIds.add(due.sourceId);
     if (exception === null) {
       this.countOccurrence(due);

@@ -24,6 +24,8 @@ export interface ModelAlarm {
   /** The clock's lowest reading since the last edit. */
   activeFromMs: number;
   skippedLocalMs: number | null;
+  /** A solve may have failed to switch this one-time alarm off. */
+  mayStayOn: boolean;
 }
 
 /** A wake-up check, or a test if `sourceAlarmId` is null. */
@@ -148,7 +150,7 @@ export function applyEdit(
     isSwitchedOff || !wakeUpCheckEnabled
       ? replaceOneOff(schedule, alarm.id)
       : schedule,
-    { ...alarm, savedAtMs: nowMs, activeFromMs: nowMs },
+    { ...alarm, savedAtMs: nowMs, activeFromMs: nowMs, mayStayOn: false },
   );
 }
 
@@ -191,6 +193,21 @@ export function markOneOffs(
     isSelected(oneOff) ? { exception, ...oneOff } : oneOff,
   );
   return { ...schedule, oneOffs };
+}
+
+/** The app recovers an unstored solve by its local time, which fails if that time has passed before. */
+export function markSolveUncertain(
+  schedule: Schedule,
+  alarmId: string,
+): Schedule {
+  const alarms = schedule.alarms.map((alarm) =>
+    alarm.id === alarmId ? { ...alarm, mayStayOn: true } : alarm,
+  );
+  return markOneOffs(
+    { ...schedule, alarms },
+    "wrongClock",
+    ({ sourceAlarmId }) => sourceAlarmId === alarmId,
+  );
 }
 
 export function applyClockChange(

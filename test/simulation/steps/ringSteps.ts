@@ -5,6 +5,7 @@ import type { ModelRing } from "../model/AlarmModel";
 import {
   applySolve,
   markOneOffs,
+  markSolveUncertain,
   type ModelOneOff,
   WAKE_UP_TIMEOUT_MS,
 } from "../model/schedule";
@@ -18,7 +19,7 @@ function hasRing({ model }: Simulation): boolean {
 /** Runs a command that may silence the active session for 30 s. */
 async function muteSession(simulation: Simulation, commandName: string) {
   if (simulation.getActiveSession() !== null) {
-    simulation.model.lastMuteUptimeMs = simulation.phone.uptimeMs;
+    simulation.soundMonitor.recordMute();
     await simulation.runCommand(async (commands) => commands[commandName]());
     await simulation.checkInvariants({
       hasSynced: commandName !== "reportInput",
@@ -45,16 +46,15 @@ async function completeChallenge(simulation: Simulation, session: RingSession) {
   const wasStorageLoaded = simulation.isStorageLoaded();
   const previousSchedule = model.schedule;
   const solvedSchedule = getSolvedSchedule(simulation, ring);
-  model.lastMuteUptimeMs = phone.uptimeMs;
+  simulation.soundMonitor.recordMute();
 
   const outcome = await simulation.runCommand((commands) =>
     commands.completeChallenge(session.id),
   );
 
-  const isStored = () =>
-    phone.storage
-      .readField("ringSessions")
-      ?.some(({ id, state }) => id === session.id && state === "dismissed");
+  const isStored = phone.storage
+    .readField("ringSessions")
+    ?.some(({ id, state }) => id === session.id && state === "dismissed");
   simulation.counters.countEvent(`solves: ${outcome}`);
   simulation.hasUnstoredSolve = true;
   if (
@@ -63,9 +63,12 @@ async function completeChallenge(simulation: Simulation, session: RingSession) {
   ) {
     model.schedule = solvedSchedule;
     model.endRing(ring, phone.nowMs);
-  } else if (isStored()) {
+  } else if (isStored) {
     model.schedule = solvedSchedule;
     Object.assign(ring, { isSolved: true, exception: "killBeforeNativeCall" });
+  }
+  if (!isStored && ring.scheduledMs <= model.repeatedUntilLocalMs) {
+    model.schedule = markSolveUncertain(model.schedule, ring.sourceId);
   }
   if (outcome === "killed") {
     model.addStaleSchedule(previousSchedule, "killBeforeNativeCall");

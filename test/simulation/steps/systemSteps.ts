@@ -35,23 +35,18 @@ async function pressSystemButton(
   methodName: string,
   faults = {},
 ) {
-  const { phone, model } = simulation;
+  const { phone } = simulation;
   const previousFaults = { ...phone.device.faults };
   Object.assign(phone.device.faults, faults);
   phone.device[methodName]();
   Object.assign(phone.device.faults, previousFaults);
-  model.lastMuteUptimeMs = phone.uptimeMs;
+  simulation.soundMonitor.recordMute();
   await simulation.checkInvariants();
 }
 
-async function notifyTimeChange(simulation: Simulation) {
-  const { phone, model } = simulation;
-  if (model.isIos) {
-    model.pendingFaults.add("iosTimeChange");
-    model.waiveUnseenIosRings("iosTimeChange");
-  }
-  phone.device.notifyTimeChange();
-  await simulation.checkInvariants();
+function notifyTimeChange(simulation: Simulation) {
+  simulation.phone.device.notifyTimeChange();
+  return simulation.checkInvariants();
 }
 
 /** The user changes a permission in the system's settings, so the app is in the background. */
@@ -131,7 +126,7 @@ export const SYSTEM_STEPS: Record<string, StepDefinition> = {
         intentDelayMs: LATE_INTENT_DELAY_MS,
       });
       await simulation.advanceTime(LATE_INTENT_DELAY_MS);
-      simulation.model.lastMuteUptimeMs = simulation.phone.uptimeMs;
+      simulation.soundMonitor.recordMute();
       simulation.counters.countWaivedInterval("iosLateStop");
     },
   },
@@ -148,6 +143,7 @@ export const SYSTEM_STEPS: Record<string, StepDefinition> = {
     isPossible: ({ model }) => model.isIos,
     runStep(simulation) {
       simulation.model.pendingFaults.add("iosReplayedStop");
+      simulation.model.sessionException = "iosReplayedStop";
       return pressSystemButton(simulation, "replayStopIntent");
     },
   },
@@ -226,6 +222,7 @@ export const SYSTEM_STEPS: Record<string, StepDefinition> = {
       for (const holder of [model, ...model.staleSchedules]) {
         holder.schedule = applyClockChange(holder.schedule, phone.nowMs, nowMs);
       }
+      model.recordTimeChange(phone.nowMs);
       phone.nowMs = nowMs;
       if (model.isIos && jumpMs < 0) {
         model.silenceException = "iosTimeChange";
@@ -238,6 +235,7 @@ export const SYSTEM_STEPS: Record<string, StepDefinition> = {
     weight: 2,
     argument: fc.constantFrom(...ZONE_NAMES),
     runStep(simulation, zoneName) {
+      simulation.model.recordTimeChange(simulation.phone.nowMs);
       simulation.phone.calendar = getZoneCalendar(zoneName);
       simulation.model.calendar = getZoneCalendar(zoneName);
       return notifyTimeChange(simulation);
