@@ -8,6 +8,10 @@ const LOCAL_DATE_METHOD =
 const STALE_ZONE_MESSAGE =
   "Hermes caches the time zone. Use timeZone.getUtcOffsetMs through src/core/time.";
 
+const WORKLET_HOOK = "/^use(Animated(Props|Reaction|Style)|DerivedValue)$/";
+const KNOWN_WORKLET =
+  "/^(clamp|interpolate|interpolateColor|scheduleOnRN|with[A-Z].*|getSegmentPose)$/";
+
 module.exports = [
   { ignores: ["android", "ios", "build", "coverage", "vendor"] },
   // The preset does not match .mts files.
@@ -40,6 +44,11 @@ module.exports = [
           "MemberExpression[object.name='Intl'][property.name='DateTimeFormat']",
           "NewExpression[callee.name='Date'][arguments.length>1]",
         ].map((selector) => ({ selector, message: STALE_ZONE_MESSAGE })),
+        {
+          selector: `CallExpression[callee.name=${WORKLET_HOOK}] CallExpression > Identifier.callee[name!=${KNOWN_WORKLET}]`,
+          message:
+            'On a phone a worklet can call only worklets. Give the function a "worklet" directive and add it to KNOWN_WORKLET.',
+        },
       ],
     },
   },

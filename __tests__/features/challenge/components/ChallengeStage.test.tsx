@@ -204,6 +204,14 @@ it("reports an action that changes no state as input while the stage is inactive
   expect(onInput).toHaveBeenCalledTimes(1);
 });
 
+it("limits the shown progress to the target", async () => {
+  await startTimerStage({ solvedAtMs: 1 });
+
+  await advanceBy(16);
+
+  expect(screen.getByText("1 / 1")).toBeVisible();
+});
+
 describe("the round after a loss", () => {
   it("appears in the frame of the loss", async () => {
     await startTimerStage({ lostAtMs: 160 });

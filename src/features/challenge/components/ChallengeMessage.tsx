@@ -1,9 +1,9 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import { spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/theme";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 
 interface ChallengeMessageProps {
   message: string;
@@ -14,11 +14,7 @@ interface ChallengeMessageProps {
 export function ChallengeMessage({ message, isError }: ChallengeMessageProps) {
   const { colors } = useAppTheme();
 
-  useEffect(() => {
-    if (isError && message !== "") {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [isError, message]);
+  useAnnouncement(isError ? message : "");
 
   return (
     <View style={styles.line}>

@@ -4,69 +4,65 @@ import Animated, {
   type SharedValue,
   useAnimatedStyle,
 } from "react-native-reanimated";
+import Svg, { Rect } from "react-native-svg";
 
 import type { Hue } from "../../../theme/palette";
 
-const PARTICLE_COUNT = 7;
-const PARTICLE_SIZE = 11;
-const SPREAD_RADIUS = 46;
-const FALL_DISTANCE = 36;
+const PARTICLE_ANGLES_DEG = [15, 75, 135, 195, 255, 315];
+const DEFAULT_SIZE = 96;
 
 interface ParticleBurstProps {
   x: number;
   y: number;
+  /** The final diameter. */
+  size?: number;
   hue: Hue;
-  /** Runs from 0 to 1. At 1 the particles are invisible. */
+  /** Runs from 0 to 1. At both ends the particles are invisible. */
   progress: SharedValue<number>;
 }
 
-function Particle({
-  index,
+/** A ring of small tiles that spreads from `x`, `y`, falls and fades. */
+export function ParticleBurst({
   x,
   y,
+  size = DEFAULT_SIZE,
   hue,
   progress,
-}: ParticleBurstProps & { index: number }) {
-  const angleRad = (2 * Math.PI * index) / PARTICLE_COUNT;
-  const motionStyle = useAnimatedStyle(() => {
-    const distance = SPREAD_RADIUS * progress.value;
-    const fallY = FALL_DISTANCE * progress.value ** 2;
-    return {
-      opacity: interpolate(progress.value, [0, 0.7, 1], [1, 1, 0]),
-      transform: [
-        { translateX: Math.cos(angleRad) * distance },
-        { translateY: Math.sin(angleRad) * distance + fallY },
-        { rotate: `${angleRad + 3 * progress.value}rad` },
-        { scale: 1 - progress.value / 2 },
-      ],
-    };
-  });
-  const backgroundColor = index % 2 === 0 ? hue.face : hue.highlight;
+}: ParticleBurstProps) {
+  const motionStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.value, [0, 0.1, 0.7, 1], [0, 1, 1, 0]),
+    transform: [
+      { translateY: (size / 4) * progress.value ** 2 },
+      { scale: interpolate(progress.value, [0, 1], [0.35, 1]) },
+    ],
+  }));
 
   return (
     <Animated.View
       style={[
-        styles.particle,
-        { left: x, top: y, backgroundColor },
+        styles.burst,
+        { left: x - size / 2, top: y - size / 2 },
         motionStyle,
       ]}
-    />
+    >
+      <Svg width={size} height={size} viewBox="-50 -50 100 100">
+        {PARTICLE_ANGLES_DEG.map((angleDeg, index) => (
+          <Rect
+            key={angleDeg}
+            x={-7}
+            y={-49}
+            width={14}
+            height={14}
+            rx={4}
+            transform={`rotate(${angleDeg})`}
+            fill={index % 2 === 0 ? hue.face : hue.highlight}
+          />
+        ))}
+      </Svg>
+    </Animated.View>
   );
 }
 
-/** Small tiles that spread from `x`, `y` and fade. It stays mounted, so a burst creates no view. */
-export function ParticleBurst(props: ParticleBurstProps) {
-  return Array.from({ length: PARTICLE_COUNT }, (_, index) => (
-    <Particle key={index} index={index} {...props} />
-  ));
-}
-
 const styles = StyleSheet.create({
-  particle: {
-    position: "absolute",
-    width: PARTICLE_SIZE,
-    height: PARTICLE_SIZE,
-    margin: -PARTICLE_SIZE / 2,
-    borderRadius: 3,
-  },
+  burst: { position: "absolute" },
 });

@@ -6,19 +6,26 @@ import { radii, TILE_EDGE_HEIGHT } from "../../../theme/spacing";
 
 interface PieceTileProps {
   hue: Omit<Hue, "onFace">;
+  /** The height, and the default `width`. */
   size: number;
+  width?: number;
   children?: ReactNode;
 }
 
-/** A square game piece: a face with a highlight, on a darker edge. */
-export function PieceTile({ hue, size, children }: PieceTileProps) {
+/** A game piece: a face with a highlight, on a darker edge. */
+export function PieceTile({
+  hue,
+  size,
+  width = size,
+  children,
+}: PieceTileProps) {
   const borderRadius = Math.min(size / 6, radii.tile);
   const paddingBottom = Math.min(size / 9, TILE_EDGE_HEIGHT);
 
   return (
     <View
       style={{
-        width: size,
+        width,
         height: size,
         borderRadius,
         paddingBottom,

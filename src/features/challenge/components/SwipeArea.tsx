@@ -1,8 +1,9 @@
 import { type ReactNode, useRef } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
-import { type Direction, getDirection } from "../logic/direction";
+import { type Direction, DIRECTIONS, getDirection } from "../logic/direction";
 
 const MIN_SWIPE_DISTANCE = 20;
 
@@ -13,8 +14,12 @@ interface SwipeAreaProps {
   children: ReactNode;
 }
 
-/** Fills its parent and reports a swipe when it crosses the threshold, before the finger lifts. */
+/**
+ * Fills its parent and reports a swipe when it crosses the threshold, before the finger lifts.
+ * Each direction is also an accessibility action.
+ */
 export function SwipeArea({ allowsTurns, onSwipe, children }: SwipeAreaProps) {
+  const { t } = useTranslation();
   const originRef = useRef({ x: 0, y: 0, direction: null as Direction | null });
 
   const panGesture = usePanGesture({
@@ -42,7 +47,21 @@ export function SwipeArea({ allowsTurns, onSwipe, children }: SwipeAreaProps) {
 
   return (
     <GestureDetector gesture={panGesture}>
-      <View collapsable={false} testID="swipe-area" style={styles.area}>
+      <View
+        accessible
+        collapsable={false}
+        role="group"
+        aria-label={t("challenge.boardLabel")}
+        accessibilityActions={DIRECTIONS.map((name) => ({
+          name,
+          label: t(`challenge.move.${name}`),
+        }))}
+        style={styles.area}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onSwipe(nativeEvent.actionName as Direction)
+        }
+        testID="swipe-area"
+      >
         {children}
       </View>
     </GestureDetector>

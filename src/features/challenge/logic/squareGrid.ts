@@ -33,3 +33,12 @@ export function listColumns(sideLength: number): number[][] {
     rows.map((row) => row[column]),
   );
 }
+
+/** Returns the position of each "#" in `rows`, in row order. */
+export function parseBlockPositions(rows: readonly string[]): GridPosition[] {
+  return rows.flatMap((symbols, row) =>
+    [...symbols].flatMap((symbol, column) =>
+      symbol === "#" ? { row, column } : [],
+    ),
+  );
+}

@@ -65,7 +65,7 @@ it("queues two turns from one touch before the finger lifts", async () => {
 it("queues a turn from an accessibility action", async () => {
   const { getState } = await renderSnake();
 
-  fireEvent(screen.getByLabelText("Snake board"), "accessibilityAction", {
+  fireEvent(screen.getByLabelText("Board"), "accessibilityAction", {
     nativeEvent: { actionName: "left" },
   });
 

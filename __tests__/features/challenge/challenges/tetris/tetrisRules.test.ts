@@ -231,18 +231,6 @@ describe("line clears", () => {
 
     expect(applyActions(state, "drop").clearedLineCount).toBe(lineCount);
   });
-
-  it("limits the progress to the target", () => {
-    const state = {
-      ...tetrisRules.createState("easy", createSeededRandom(1)),
-      clearedLineCount: 6,
-    };
-
-    expect(tetrisRules.getProgress(state)).toEqual({
-      currentValue: 4,
-      targetValue: 4,
-    });
-  });
 });
 
 it("is lost when the next piece overlaps a locked block", () => {

@@ -2,7 +2,7 @@ import type { Atom } from "jotai";
 import { Fragment } from "react";
 
 import { hues } from "../../../../theme/palette";
-import { SparkBurst } from "../../components/SparkBurst";
+import { CellBurst } from "../../components/CellBurst";
 import { useHasChanged } from "../../hooks/useHasChanged";
 import { useStateSelector } from "../../hooks/useStateSelector";
 import { type BoardGeometry, getCellFrame } from "../../logic/boardGeometry";
@@ -33,7 +33,7 @@ export function ClearEffect({ stateAtom, geometry }: ClearEffectProps) {
     const delayMs = (row + column) * DELAY_PER_CELL_MS;
     return (
       <Fragment key={`${lineCount}-${cellIndex}`}>
-        <SparkBurst frame={frame} color={hue.face} delayMs={delayMs} />
+        <CellBurst frame={frame} hue={hue} delayMs={delayMs} />
         <ScalingBlock
           animation="clear"
           frame={frame}

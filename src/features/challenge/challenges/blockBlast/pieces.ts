@@ -1,5 +1,5 @@
 import type { HueName } from "../../../../theme/palette";
-import type { GridPosition } from "../../logic/squareGrid";
+import { type GridPosition, parseBlockPositions } from "../../logic/squareGrid";
 
 export interface Piece {
   hueName: HueName;
@@ -16,11 +16,7 @@ export function parsePiece(pattern: string, hueName: HueName): Piece {
     hueName,
     rowCount: rows.length,
     columnCount: rows[0].length,
-    blocks: rows.flatMap((symbols, row) =>
-      [...symbols].flatMap((symbol, column) =>
-        symbol === "#" ? { row, column } : [],
-      ),
-    ),
+    blocks: parseBlockPositions(rows),
   };
 }
 

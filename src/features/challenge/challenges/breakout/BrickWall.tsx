@@ -5,12 +5,10 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from "react-native-reanimated";
-import Svg from "react-native-svg";
 
 import { type Hue, hues } from "../../../../theme/palette";
-import { radii } from "../../../../theme/spacing";
-import { ArcadeTile } from "../../components/ArcadeTile";
 import { ParticleBurst } from "../../components/ParticleBurst";
+import { PieceTile } from "../../components/PieceTile";
 import { useChangeProgress } from "../../hooks/useChangeProgress";
 import { useStateSelector } from "../../hooks/useStateSelector";
 import {
@@ -60,14 +58,11 @@ const Brick = memo(({ index, isIntact }: BrickProps) => {
       testID="breakout-brick"
       style={[styles.brick, { left: x, top: y }, removalStyle]}
     >
-      <Svg width={SPRITE_WIDTH} height={SPRITE_HEIGHT}>
-        <ArcadeTile
-          width={SPRITE_WIDTH}
-          height={SPRITE_HEIGHT}
-          radius={radii.cell}
-          hue={getBrickHue(index)}
-        />
-      </Svg>
+      <PieceTile
+        hue={getBrickHue(index)}
+        size={SPRITE_HEIGHT}
+        width={SPRITE_WIDTH}
+      />
     </Animated.View>
   );
 });

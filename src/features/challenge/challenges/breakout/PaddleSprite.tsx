@@ -4,11 +4,10 @@ import Animated, {
   interpolate,
   useAnimatedStyle,
 } from "react-native-reanimated";
-import Svg, { Path } from "react-native-svg";
 
 import { hues } from "../../../../theme/palette";
 import { TILE_EDGE_HEIGHT } from "../../../../theme/spacing";
-import { ArcadeTile } from "../../components/ArcadeTile";
+import { PieceTile } from "../../components/PieceTile";
 import { useSharedSelector } from "../../hooks/useSharedSelector";
 import {
   BALL_ON_PADDLE_Y,
@@ -49,20 +48,7 @@ export function PaddleSprite({ stateAtom }: PaddleSpriteProps) {
       testID="breakout-paddle"
       style={[styles.paddle, positionStyle]}
     >
-      <Svg width={PADDLE_WIDTH} height={PADDLE_HEIGHT}>
-        <ArcadeTile
-          width={PADDLE_WIDTH}
-          height={PADDLE_HEIGHT}
-          radius={8}
-          hue={hues.amber}
-        />
-        <Path
-          d="M44 9 V11 M50 9 V11 M56 9 V11"
-          stroke={hues.amber.edge}
-          strokeWidth={2}
-          strokeLinecap="round"
-        />
-      </Svg>
+      <PieceTile hue={hues.amber} size={PADDLE_HEIGHT} width={PADDLE_WIDTH} />
     </Animated.View>
   );
 }

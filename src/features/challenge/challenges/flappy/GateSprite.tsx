@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
@@ -7,7 +7,7 @@ import Animated, {
 import Svg, { Path } from "react-native-svg";
 
 import { dawnColors, hues } from "../../../../theme/palette";
-import { ArcadeTile } from "../../components/ArcadeTile";
+import { PieceTile } from "../../components/PieceTile";
 import { type Gate, GATE_WIDTH, GROUND_Y } from "./flappyRules";
 
 const TILE_HEIGHT = 44;
@@ -16,14 +16,6 @@ const DOWN_CHEVRON_PATH = "M17 18 L26 27 L35 18";
 const UP_CHEVRON_PATH = "M17 27 L26 18 L35 27";
 const STAR_PATH =
   "M26 14 L28.6 19.6 L34.6 20.3 L30.2 24.5 L31.3 30.4 L26 27.5 L20.7 30.4 L21.8 24.5 L17.4 20.3 L23.4 19.6 Z";
-
-/** Returns the offset of each tile in a column that covers `columnHeight`. */
-function getTileOffsets(columnHeight: number): number[] {
-  return Array.from(
-    { length: Math.ceil(columnHeight / TILE_HEIGHT) },
-    (_, index) => index * TILE_HEIGHT,
-  );
-}
 
 interface GateSpriteProps {
   gate: Gate;
@@ -40,49 +32,49 @@ export const GateSprite = memo(
       transform: [{ translateX: leftX - scrollX.value }],
     }));
     const hue = GATE_HUES[index % GATE_HUES.length];
-    const upperTileY = gapTopY - TILE_HEIGHT;
-    const tileTopsY = [
-      ...getTileOffsets(gapTopY).map((offset) => upperTileY - offset),
-      ...getTileOffsets(GROUND_Y - gapBottomY).map(
-        (offset) => gapBottomY + offset,
-      ),
-    ];
-    const symbols = [
-      { y: upperTileY, path: isLast ? STAR_PATH : DOWN_CHEVRON_PATH },
-      { y: gapBottomY, path: isLast ? STAR_PATH : UP_CHEVRON_PATH },
-    ];
+
+    /** Returns enough tiles for `columnHeight`. The first one is at the gap and has the symbol. */
+    function renderTiles(columnHeight: number, chevronPath: string) {
+      return Array.from(
+        { length: Math.ceil(columnHeight / TILE_HEIGHT) },
+        (_tile, tileIndex) => (
+          <PieceTile
+            key={tileIndex}
+            hue={hue}
+            size={TILE_HEIGHT}
+            width={GATE_WIDTH}
+          >
+            {tileIndex === 0 && (
+              <Svg width={GATE_WIDTH} height={TILE_HEIGHT}>
+                <Path
+                  d={isLast ? STAR_PATH : chevronPath}
+                  fill={isLast ? dawnColors.star : "none"}
+                  stroke={isLast ? dawnColors.star : hue.edge}
+                  strokeWidth={4}
+                  strokeLinecap="round"
+                  strokeLinejoin="round"
+                />
+              </Svg>
+            )}
+          </PieceTile>
+        ),
+      );
+    }
 
     return (
       <Animated.View testID="flappy-gate" style={[styles.gate, positionStyle]}>
-        <Svg width={GATE_WIDTH} height={GROUND_Y}>
-          {tileTopsY.map((y) => (
-            <ArcadeTile
-              key={y}
-              y={y}
-              width={GATE_WIDTH}
-              height={TILE_HEIGHT}
-              radius={9}
-              hue={hue}
-            />
-          ))}
-          {symbols.map(({ y, path }) => (
-            <Path
-              key={y}
-              d={path}
-              transform={`translate(0 ${y})`}
-              fill={isLast ? dawnColors.star : "none"}
-              stroke={isLast ? dawnColors.star : hue.edge}
-              strokeWidth={4}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          ))}
-        </Svg>
+        <View style={[styles.upperColumn, { height: gapTopY }]}>
+          {renderTiles(gapTopY, DOWN_CHEVRON_PATH)}
+        </View>
+        <View style={{ marginTop: gapBottomY - gapTopY }}>
+          {renderTiles(GROUND_Y - gapBottomY, UP_CHEVRON_PATH)}
+        </View>
       </Animated.View>
     );
   },
 );
 
 const styles = StyleSheet.create({
-  gate: { position: "absolute" },
+  gate: { position: "absolute", height: GROUND_Y, overflow: "hidden" },
+  upperColumn: { flexDirection: "column-reverse" },
 });

@@ -9,15 +9,11 @@ import Animated, {
 
 import { useHasChanged } from "../../hooks/useHasChanged";
 import { useStateSelector } from "../../hooks/useStateSelector";
+import { OFFSET_BY_DIRECTION } from "../../logic/direction";
 import type { G2048State } from "./g2048Rules";
 
 const NUDGE_TIMING = { duration: 70 };
-const NUDGE_OFFSETS = {
-  up: { x: 0, y: -6 },
-  right: { x: 6, y: 0 },
-  down: { x: 0, y: 6 },
-  left: { x: -6, y: 0 },
-};
+const NUDGE_DISTANCE = 6;
 
 interface BlockedMoveNudgeProps {
   stateAtom: Atom<G2048State>;
@@ -46,9 +42,9 @@ export function BlockedMoveNudge({
 
   useEffect(() => {
     if (hasChanged && blockedAction !== null) {
-      const { x, y } = NUDGE_OFFSETS[blockedAction.direction];
-      offsetX.value = createNudgeAnimation(x);
-      offsetY.value = createNudgeAnimation(y);
+      const { column, row } = OFFSET_BY_DIRECTION[blockedAction.direction];
+      offsetX.value = createNudgeAnimation(column * NUDGE_DISTANCE);
+      offsetY.value = createNudgeAnimation(row * NUDGE_DISTANCE);
     }
   }, [blockedAction, hasChanged, offsetX, offsetY]);
 

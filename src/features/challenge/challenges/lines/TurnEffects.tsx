@@ -1,7 +1,7 @@
 import type { Atom } from "jotai";
 import { Fragment } from "react";
 
-import { SparkBurst } from "../../components/SparkBurst";
+import { CellBurst } from "../../components/CellBurst";
 import { useHasChanged } from "../../hooks/useHasChanged";
 import { useStateSelector } from "../../hooks/useStateSelector";
 import { type BoardGeometry, getCellFrame } from "../../logic/boardGeometry";
@@ -14,7 +14,7 @@ interface TurnEffectsProps {
   geometry: BoardGeometry;
 }
 
-/** The trail of the last move, and the sparks of the balls that the turn cleared. */
+/** The trail of the last move, and the bursts of the balls that the turn cleared. */
 export function TurnEffects({ stateAtom, geometry }: TurnEffectsProps) {
   const movedBall = useStateSelector(stateAtom, (state) => state.lastMovedBall);
   const clearedBalls = useStateSelector(
@@ -37,10 +37,10 @@ export function TurnEffects({ stateAtom, geometry }: TurnEffectsProps) {
         />
       ))}
       {clearedBalls.map(({ id, cellIndex, shape }) => (
-        <SparkBurst
+        <CellBurst
           key={id}
           frame={getCellFrame(geometry, cellIndex)}
-          color={BALL_APPEARANCES[shape].hue.face}
+          hue={BALL_APPEARANCES[shape].hue}
           delayMs={TRAVEL_DURATION_MS}
         />
       ))}

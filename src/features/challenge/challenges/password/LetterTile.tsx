@@ -10,7 +10,7 @@ import { hues } from "../../../../theme/palette";
 import { TILE_EDGE_HEIGHT } from "../../../../theme/spacing";
 import { getNeutralHue, useAppTheme } from "../../../../theme/theme";
 
-export type LetterStatus = "typed" | "next" | "wrong" | "waiting";
+export type LetterStatus = "typed" | "next" | "wrong" | "pending";
 
 const HUE_BY_STATUS = {
   typed: hues.green,
@@ -28,7 +28,7 @@ interface LetterTileProps {
 export const LetterTile = memo(({ letter, status, size }: LetterTileProps) => {
   const theme = useAppTheme();
   const hue =
-    status === "waiting" ? getNeutralHue(theme) : HUE_BY_STATUS[status];
+    status === "pending" ? getNeutralHue(theme) : HUE_BY_STATUS[status];
   const liftY = status === "next" || status === "wrong" ? -size / 8 : 0;
   const liftStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(liftY, { duration: 120 }) }],

@@ -1,12 +1,12 @@
 import { type Atom, useAtomValue } from "jotai";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { spacing } from "../../../../theme/spacing";
 import { BoardArea } from "../../components/BoardArea";
 import { ChallengeMessage } from "../../components/ChallengeMessage";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useErrorFlash } from "../../hooks/useErrorFlash";
 import { useErrorShake } from "../../hooks/useErrorShake";
 import { type LetterStatus, LetterTile } from "./LetterTile";
@@ -30,9 +30,7 @@ export function PhraseTiles({ stateAtom }: PhraseTilesProps) {
   const phrase = words.join(" ").toLowerCase();
   const nextLetter = words.join("").charAt(typedCount);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(phrase);
-  }, [phrase]);
+  useAnnouncement(phrase);
 
   function getLetterStatus(
     wordIndex: number,
@@ -42,7 +40,7 @@ export function PhraseTiles({ stateAtom }: PhraseTilesProps) {
     if (phraseIndex === typedCount) {
       return isFlashing ? "wrong" : "next";
     }
-    return phraseIndex < typedCount ? "typed" : "waiting";
+    return phraseIndex < typedCount ? "typed" : "pending";
   }
 
   function renderPhrase(boardWidth: number) {

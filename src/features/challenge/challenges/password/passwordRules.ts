@@ -22,7 +22,7 @@ export interface PasswordAction {
   letter: string;
 }
 
-function drawWords(wordCount: number, random: RandomSource): string[] {
+function pickWords(wordCount: number, random: RandomSource): string[] {
   return shuffleItems(WORDS, random).slice(0, wordCount);
 }
 
@@ -44,7 +44,7 @@ function typeLetter(
 
 export const passwordRules: ChallengeRules<PasswordState, PasswordAction> = {
   createState: (difficulty, random) => ({
-    words: drawWords(WORD_COUNTS[difficulty], random),
+    words: pickWords(WORD_COUNTS[difficulty], random),
     typedCount: 0,
     errorCount: 0,
     queuedWords: [],
@@ -59,7 +59,7 @@ export const passwordRules: ChallengeRules<PasswordState, PasswordAction> = {
 /** Five rounds of one word. Its progress counts words. */
 export const fallbackRules: ChallengeRules<PasswordState, PasswordAction> = {
   createState(_difficulty, random) {
-    const [firstWord, ...queuedWords] = drawWords(FALLBACK_ROUND_COUNT, random);
+    const [firstWord, ...queuedWords] = pickWords(FALLBACK_ROUND_COUNT, random);
     return { words: [firstWord], typedCount: 0, errorCount: 0, queuedWords };
   },
   applyAction: typeLetter,

@@ -2,7 +2,7 @@ import type { RandomSource } from "../../../../core/platform/types";
 import { getRandomItem } from "../../../../core/random";
 import type { Difficulty } from "../../../../models/Challenge";
 import type { ChallengeRules } from "../../contract";
-import type { Direction } from "../../logic/direction";
+import { type Direction, OFFSET_BY_DIRECTION } from "../../logic/direction";
 import type { GridPosition } from "../../logic/squareGrid";
 
 export const COLUMN_COUNT = 12;
@@ -13,13 +13,6 @@ const LEVELS = {
   easy: { targetCount: 5, moveIntervalMs: 350 },
   medium: { targetCount: 10, moveIntervalMs: 300 },
   hard: { targetCount: 15, moveIntervalMs: 260 },
-};
-
-const OFFSET_BY_DIRECTION: Record<Direction, GridPosition> = {
-  up: { column: 0, row: -1 },
-  right: { column: 1, row: 0 },
-  down: { column: 0, row: 1 },
-  left: { column: -1, row: 0 },
 };
 
 export interface SnakeState {

@@ -67,8 +67,12 @@ function toggleDigit({ row, column, box, digitBit }: Cell): void {
 
 function getRandomBit(mask: number, random: RandomSource): number {
   const bits = [];
-  for (let rest = mask; rest !== 0; rest &= rest - 1) {
-    bits.push(rest & -rest);
+  for (
+    let remainingMask = mask;
+    remainingMask !== 0;
+    remainingMask &= remainingMask - 1
+  ) {
+    bits.push(remainingMask & -remainingMask);
   }
   return bits.length === 1 ? mask : bits[Math.floor(random() * bits.length)];
 }

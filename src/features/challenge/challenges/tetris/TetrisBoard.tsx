@@ -32,7 +32,7 @@ export function TetrisBoard(layerProps: LayerProps) {
     <View
       accessible
       role="img"
-      aria-label={t("challenges.tetris.boardLabel")}
+      aria-label={t("challenge.boardLabel")}
       style={[styles.frame, { backgroundColor: colors.board }]}
     >
       <View style={[styles.playfield, { backgroundColor: colors.boardCell }]}>

@@ -159,7 +159,7 @@ export const tetrisRules: ChallengeRules<TetrisState, TetrisAction> = {
   applyAction,
   advanceTime,
   getProgress: ({ clearedLineCount, targetLineCount }) => ({
-    currentValue: Math.min(clearedLineCount, targetLineCount),
+    currentValue: clearedLineCount,
     targetValue: targetLineCount,
   }),
   isLost: ({ playfield, piece }) => !canFitPiece(playfield, piece),

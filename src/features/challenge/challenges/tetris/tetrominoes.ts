@@ -1,4 +1,4 @@
-import type { GridPosition } from "../../logic/squareGrid";
+import { type GridPosition, parseBlockPositions } from "../../logic/squareGrid";
 
 export const PIECE_TYPES = ["I", "O", "T", "S", "Z", "J", "L"] as const;
 export type PieceType = (typeof PIECE_TYPES)[number];
@@ -48,12 +48,7 @@ export function getBoxSize(type: PieceType): number {
 
 /** Returns the cells of `type` inside its box, for each rotation. */
 function listRotations(type: PieceType): GridPosition[][] {
-  const spawnCells = SHAPES[type].flatMap((line, row) =>
-    Array.from(line).flatMap((symbol, column) =>
-      symbol === "#" ? [{ column, row }] : [],
-    ),
-  );
-  const rotations = [spawnCells];
+  const rotations = [parseBlockPositions(SHAPES[type])];
   for (let rotation = 1; rotation < ROTATION_COUNT; rotation++) {
     rotations[rotation] = rotations[rotation - 1].map(({ column, row }) => ({
       column: getBoxSize(type) - 1 - row,

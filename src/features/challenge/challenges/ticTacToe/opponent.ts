@@ -1,8 +1,8 @@
 import type { Difficulty } from "../../../../models/Challenge";
 import {
   type Board,
-  getEmptyIndexes,
   hasLine,
+  listEmptyIndexes,
   type Mark,
   setMark,
 } from "./ticTacToeBoard";
@@ -37,7 +37,7 @@ function computeScore(
   }
   const nextMark = mark === "X" ? "O" : "X";
   let score = WIN_SCORE;
-  for (const cellIndex of getEmptyIndexes(board)) {
+  for (const cellIndex of listEmptyIndexes(board)) {
     const nextBoard = setMark(board, cellIndex, nextMark);
     score = Math.min(score, -getScore(nextBoard, nextMark, scoreCache));
     if (score === LOSS_SCORE) {
@@ -49,7 +49,7 @@ function computeScore(
 
 function getOptimalReplies(board: Board): number[] {
   const scoreCache = new Map<string, number>();
-  const emptyIndexes = getEmptyIndexes(board);
+  const emptyIndexes = listEmptyIndexes(board);
   const scores = emptyIndexes.map((cellIndex) =>
     getScore(setMark(board, cellIndex, "O"), "O", scoreCache),
   );
@@ -60,7 +60,7 @@ function getOptimalReplies(board: Board): number[] {
 }
 
 function getWinningIndexes(board: Board, mark: Mark): number[] {
-  return getEmptyIndexes(board).filter((cellIndex) =>
+  return listEmptyIndexes(board).filter((cellIndex) =>
     hasLine(setMark(board, cellIndex, mark), mark),
   );
 }
@@ -71,7 +71,7 @@ function getBlockingReplies(board: Board): number[] {
     return winningIndexes;
   }
   const blockingIndexes = getWinningIndexes(board, "X");
-  return blockingIndexes.length > 0 ? blockingIndexes : getEmptyIndexes(board);
+  return blockingIndexes.length > 0 ? blockingIndexes : listEmptyIndexes(board);
 }
 
 /** Returns the cell indexes among which the opponent picks at random. */
@@ -81,7 +81,7 @@ export function getCandidateReplies(
 ): number[] {
   switch (difficulty) {
     case "easy":
-      return getEmptyIndexes(board);
+      return listEmptyIndexes(board);
     case "medium":
       return getBlockingReplies(board);
     case "hard":

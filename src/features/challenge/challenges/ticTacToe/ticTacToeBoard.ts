@@ -1,13 +1,11 @@
+import { listCellIndexes, listColumns, listRows } from "../../logic/squareGrid";
+
 export const SIDE_LENGTH = 3;
 
-const CELL_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7, 8];
+const CELL_INDEXES = listCellIndexes(SIDE_LENGTH);
 const LINES = [
-  [0, 1, 2],
-  [3, 4, 5],
-  [6, 7, 8],
-  [0, 3, 6],
-  [1, 4, 7],
-  [2, 5, 8],
+  ...listRows(SIDE_LENGTH),
+  ...listColumns(SIDE_LENGTH),
   [0, 4, 8],
   [2, 4, 6],
 ];
@@ -18,7 +16,7 @@ export type Mark = "X" | "O";
 /** Nine cells in row order. */
 export type Board = readonly (Mark | null)[];
 
-export function getEmptyIndexes(board: Board): number[] {
+export function listEmptyIndexes(board: Board): number[] {
   return CELL_INDEXES.filter((cellIndex) => board[cellIndex] === null);
 }
 
