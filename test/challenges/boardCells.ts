@@ -1,5 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
+import { listRenderedElements } from "./renderedElements";
+
 /** Returns the labelled cells of the rendered board, in row order. */
 export function getCells() {
   return screen.getAllByLabelText(/^Row \d+, column \d+/, {
@@ -8,11 +10,10 @@ export function getCells() {
   });
 }
 
-/** Returns the indexes of the cells that render during `action`. A render gives a cell a new props object. */
+/** Returns the indexes of the cells that render during `action`. */
 export function listRenderedCellIndexes(action: () => void): number[] {
-  const previousProps = getCells().map((cell) => cell.props);
-  action();
-  return getCells().flatMap((cell, cellIndex) =>
-    cell.props === previousProps[cellIndex] ? [] : [cellIndex],
+  const cells = getCells();
+  return listRenderedElements(getCells, action).map((cell) =>
+    cells.indexOf(cell),
   );
 }

@@ -43,6 +43,7 @@ export async function renderChallenge<State>(
     phone,
     ...callbacks,
     onCommit,
+    isSolved: () => callbacks.onSolved.mock.calls.length > 0,
     getState: (): State => services.store.get(stateAtom),
   };
 }

@@ -1,22 +1,29 @@
 import { act } from "@testing-library/react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 
-import type { Direction } from "../../src/features/challenge/logic/direction";
+import {
+  type Direction,
+  OFFSET_BY_DIRECTION,
+} from "../../src/features/challenge/logic/direction";
 
-const END_POINTS = {
-  up: { x: 0, y: -40 },
-  right: { x: 40, y: 0 },
-  down: { x: 0, y: 40 },
-  left: { x: -40, y: 0 },
-};
+const SWIPE_DISTANCE = 40;
 
-/** Sends one whole swipe to the rendered `SwipeArea`. */
-export function swipeBoard(direction: Direction) {
+/** Moves a finger on the rendered `SwipeArea` from the origin through `points`, and leaves it down. */
+export function startSwipe(...points: { x: number; y: number }[]) {
   const gesture = createGestureController("swipe-area");
   act(() => {
     gesture.begin({ x: 0, y: 0 });
-    gesture.activate();
-    gesture.update(END_POINTS[direction]);
-    gesture.end();
+    gesture.activate({ x: 0, y: 0 });
+    points.forEach((point) => gesture.update(point));
   });
+  return gesture;
+}
+
+export function swipeBoard(direction: Direction) {
+  const { column, row } = OFFSET_BY_DIRECTION[direction];
+  const gesture = startSwipe({
+    x: column * SWIPE_DISTANCE,
+    y: row * SWIPE_DISTANCE,
+  });
+  act(() => gesture.end());
 }

@@ -13,11 +13,11 @@ import {
   getSlotFrame,
 } from "../../../../../src/features/challenge/challenges/blockBlast/dragGeometry";
 import { blockBlastBot } from "../../../../../test/bots/blockBlastBot";
-import { listRenderedTestIds } from "../../../../../test/challenges/listRenderedTestIds";
 import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
+import { listRenderedTestIds } from "../../../../../test/challenges/renderedElements";
+import { repeatUntil } from "../../../../../test/challenges/repeatUntil";
 
 const GEOMETRY = getBlockGeometry(374);
-const MAX_DROP_COUNT = 60;
 const FIRST_DROP = { handIndex: 0, originIndex: 0 };
 
 function renderBlockBlast() {
@@ -52,15 +52,11 @@ function listTestIds(pattern: RegExp): string[] {
 }
 
 it("is solved by the bot's drags", async () => {
-  const { getState, onSolved } = await renderBlockBlast();
+  const { getState, isSolved, onSolved } = await renderBlockBlast();
 
-  for (
-    let dropCount = 0;
-    dropCount < MAX_DROP_COUNT && onSolved.mock.calls.length === 0;
-    dropCount++
-  ) {
+  await repeatUntil(isSolved, () => {
     startDrag(getState(), blockBlastBot.getAction(getState())).endDrag();
-  }
+  });
 
   expect(onSolved).toHaveBeenCalledTimes(1);
 });

@@ -19,9 +19,7 @@ import {
   parsePiece,
   type Piece,
 } from "../../../../../src/features/challenge/challenges/blockBlast/pieces";
-import { DIFFICULTIES } from "../../../../../src/models/Challenge";
-import { blockBlastBot } from "../../../../../test/bots/blockBlastBot";
-import { listSeeds, playTurns } from "../../../../../test/challenges/playTurns";
+import { listSeeds } from "../../../../../test/challenges/playTurns";
 
 const { createState, applyAction, getProgress, isLost } = blockBlastRules;
 
@@ -63,16 +61,6 @@ function canFitHand(grid: BlockGrid, hand: Piece[]): boolean {
     )
   );
 }
-
-it.each([
-  ["easy", 3],
-  ["medium", 6],
-  ["hard", 10],
-] as const)("sets the %s target to %i lines", (difficulty, targetValue) => {
-  const state = createState(difficulty, createSeededRandom(1));
-
-  expect(getProgress(state)).toEqual({ currentValue: 0, targetValue });
-});
 
 describe("a drop", () => {
   it("fills the cells of the piece", () => {
@@ -181,11 +169,3 @@ it.each([
     );
   },
 );
-
-describe.each(DIFFICULTIES)("on %s", (difficulty) => {
-  it.each(listSeeds(3))("is solved by the bot with seed %i", (seed) => {
-    expect(playTurns(blockBlastRules, blockBlastBot, difficulty, seed)).toBe(
-      "solved",
-    );
-  });
-});

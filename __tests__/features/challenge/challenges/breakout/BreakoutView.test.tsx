@@ -8,7 +8,9 @@ import {
   tapField,
   touchField,
 } from "../../../../../test/challenges/arcadeField";
+import { describeRealTimeInput } from "../../../../../test/challenges/realTimeInput";
 import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
+import { repeatUntil } from "../../../../../test/challenges/repeatUntil";
 import { advanceBy } from "../../../../../test/renderApp";
 
 function resizeField(width: number, height: number) {
@@ -35,17 +37,16 @@ async function missBall(getState) {
 }
 
 it("is solved by drags", async () => {
-  const { getState, onSolved } = await renderBreakout();
-  const endMs = Date.now() + 90_000;
+  const { getState, isSolved, onSolved } = await renderBreakout();
   tapField();
 
-  while (Date.now() < endMs && onSolved.mock.calls.length === 0) {
+  await repeatUntil(isSolved, async () => {
     const action = breakoutBot.getAction(getState());
     if (action?.type === "movePaddle") {
       dragOnField(action.deltaX);
     }
     await advanceBy(breakoutBot.intervalMs);
-  }
+  });
 
   expect(onSolved).toHaveBeenCalledTimes(1);
 });
@@ -123,14 +124,7 @@ it("explains the loss after the third miss", async () => {
   expect(screen.getByText("Out of lives. Tap to start again.")).toBeVisible();
 });
 
-it("reports no input after the last touch", async () => {
-  const { onInput } = await renderBreakout();
-  tapField();
-
-  await advanceBy(30_000);
-
-  expect(onInput).toHaveBeenCalledTimes(1);
-});
+describeRealTimeInput("breakout", tapField);
 
 it("moves the ball and the paddle with no commit and no SVG prop change", async () => {
   const { onCommit } = await renderBreakout();

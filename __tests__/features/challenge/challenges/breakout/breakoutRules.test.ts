@@ -9,7 +9,6 @@ import {
   type BreakoutState,
 } from "../../../../../src/features/challenge/challenges/breakout/breakoutRules";
 import { FIELD_WIDTH } from "../../../../../src/features/challenge/logic/arcadeField";
-import { DIFFICULTIES } from "../../../../../src/models/Challenge";
 import { breakoutBot } from "../../../../../test/bots/breakoutBot";
 import { describeRealTimeContract } from "../../../../../test/challenges/realTimeContract";
 import {
@@ -17,7 +16,6 @@ import {
   playRealTimeRound,
 } from "../../../../../test/challenges/realTimeRun";
 
-const SEEDS = [1, 2, 3];
 const MISSED_BALL = { x: 20, y: 520, velocityX: 0, velocityY: 300 };
 
 /** Returns an Easy state: one row of bricks, and the paddle at x = 180. */
@@ -46,19 +44,6 @@ function isInsideWalls({ ball, bricks }: BreakoutState): boolean {
       findHitBrickIndex(bricks, ball) === -1)
   );
 }
-
-it.each([
-  ["easy", 8],
-  ["medium", 16],
-  ["hard", 24],
-])("sets the goal on %s to %i bricks", (difficulty, targetValue) => {
-  const state = breakoutRules.createState(difficulty);
-
-  expect(breakoutRules.getProgress(state)).toEqual({
-    currentValue: 0,
-    targetValue,
-  });
-});
 
 describe("the serve", () => {
   it("does not happen without an action", () => {
@@ -211,17 +196,6 @@ describe("a missed ball", () => {
     const state = getStateAfter100Ms({ ball: MISSED_BALL, lifeCount });
 
     expect(breakoutRules.isLost(state)).toBe(expected);
-  });
-});
-
-describe.each(DIFFICULTIES)("the bot on %s", (difficulty) => {
-  it.each(SEEDS)("wins with seed %i", (seed) => {
-    const { phase } = playRealTimeRound(breakoutRules, breakoutBot, {
-      difficulty,
-      seed,
-    });
-
-    expect(phase).toBe("solved");
   });
 });
 

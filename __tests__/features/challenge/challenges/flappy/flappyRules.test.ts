@@ -7,13 +7,11 @@ import {
 } from "../../../../../src/features/challenge/challenges/flappy/flappyRules";
 import { DIFFICULTIES } from "../../../../../src/models/Challenge";
 import { flappyBot } from "../../../../../test/bots/flappyBot";
+import { listSeeds } from "../../../../../test/challenges/playTurns";
 import { describeRealTimeContract } from "../../../../../test/challenges/realTimeContract";
-import {
-  advanceState,
-  playRealTimeRound,
-} from "../../../../../test/challenges/realTimeRun";
+import { advanceState } from "../../../../../test/challenges/realTimeRun";
 
-const SEEDS = [1, 2, 3, 4, 5];
+const SEEDS = listSeeds(5);
 /** At this `scrollX` the clock is inside the first gate, whose gap on Easy is from 145 to 335. */
 const INSIDE_GATE_SCROLL_X = 220;
 
@@ -25,19 +23,6 @@ function buildState(overrides: Partial<FlappyState> = {}): FlappyState {
 }
 
 describe("gates", () => {
-  it.each([
-    ["easy", 5],
-    ["medium", 10],
-    ["hard", 15],
-  ])("sets the goal on %s to %i gates", (difficulty, targetValue) => {
-    const state = flappyRules.createState(difficulty, createSeededRandom(1));
-
-    expect(flappyRules.getProgress(state)).toEqual({
-      currentValue: 0,
-      targetValue,
-    });
-  });
-
   it.each(SEEDS)("shifts each gap by 60 to 120 units with seed %i", (seed) => {
     const { gates } = flappyRules.createState("hard", createSeededRandom(seed));
 
@@ -118,17 +103,6 @@ describe("isLost", () => {
     [true, "1 unit into the lower column", INSIDE_GATE_SCROLL_X, 324],
   ])("returns %s %s", (expected, _position, scrollX, clockY) => {
     expect(flappyRules.isLost(buildState({ scrollX, clockY }))).toBe(expected);
-  });
-});
-
-describe.each(DIFFICULTIES)("the bot on %s", (difficulty) => {
-  it.each(SEEDS)("wins with seed %i", (seed) => {
-    const { phase } = playRealTimeRound(flappyRules, flappyBot, {
-      difficulty,
-      seed,
-    });
-
-    expect(phase).toBe("solved");
   });
 });
 

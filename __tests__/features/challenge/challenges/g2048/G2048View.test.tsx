@@ -2,12 +2,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { G2048State } from "../../../../../src/features/challenge/challenges/g2048/g2048Rules";
 import { g2048Bot } from "../../../../../test/bots/g2048Bot";
-import { listRenderedTestIds } from "../../../../../test/challenges/listRenderedTestIds";
 import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
+import { listRenderedTestIds } from "../../../../../test/challenges/renderedElements";
+import { repeatUntil } from "../../../../../test/challenges/repeatUntil";
 import { swipeBoard } from "../../../../../test/challenges/swipeGesture";
 import { createTestPhone } from "../../../../../test/createTestPhone";
-
-const MAX_SWIPE_COUNT = 200;
 
 /** Every spawn is a 2 in the first empty cell, so the top row starts as 2, 2. */
 function renderFixedBoard() {
@@ -18,15 +17,12 @@ function renderFixedBoard() {
 }
 
 it("is solved by the bot's swipes", async () => {
-  const { getState, onSolved } = await renderChallenge<G2048State>("g2048");
+  const { getState, isSolved, onSolved } =
+    await renderChallenge<G2048State>("g2048");
 
-  for (
-    let swipeCount = 0;
-    swipeCount < MAX_SWIPE_COUNT && onSolved.mock.calls.length === 0;
-    swipeCount++
-  ) {
+  await repeatUntil(isSolved, () => {
     swipeBoard(g2048Bot.getAction(getState()).direction);
-  }
+  });
 
   expect(onSolved).toHaveBeenCalledTimes(1);
 });

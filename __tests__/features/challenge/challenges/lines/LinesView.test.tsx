@@ -6,10 +6,9 @@ import {
   getCells,
   listRenderedCellIndexes,
 } from "../../../../../test/challenges/boardCells";
-import { listRenderedTestIds } from "../../../../../test/challenges/listRenderedTestIds";
 import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
-
-const MAX_TAP_COUNT = 120;
+import { listRenderedTestIds } from "../../../../../test/challenges/renderedElements";
+import { repeatUntil } from "../../../../../test/challenges/repeatUntil";
 
 function renderLines() {
   return renderChallenge<LinesState>("lines");
@@ -20,15 +19,13 @@ function tapCells(...cellIndexes: number[]) {
 }
 
 it("is solved by the bot's taps", async () => {
-  const { getState, onSolved } = await renderLines();
+  const { getState, isSolved, onSolved } = await renderLines();
 
-  for (
-    let tapCount = 0;
-    tapCount < MAX_TAP_COUNT && onSolved.mock.calls.length === 0;
-    tapCount++
-  ) {
-    tapCells(linesBot.getAction(getState()).cellIndex);
-  }
+  const cells = getCells();
+
+  await repeatUntil(isSolved, () => {
+    fireEvent.press(cells[linesBot.getAction(getState()).cellIndex]);
+  });
 
   expect(onSolved).toHaveBeenCalledTimes(1);
 });

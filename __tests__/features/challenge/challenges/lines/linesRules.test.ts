@@ -8,9 +8,7 @@ import {
   linesRules,
   type LinesState,
 } from "../../../../../src/features/challenge/challenges/lines/linesRules";
-import { DIFFICULTIES } from "../../../../../src/models/Challenge";
-import { linesBot } from "../../../../../test/bots/linesBot";
-import { listSeeds, playTurns } from "../../../../../test/challenges/playTurns";
+import { listSeeds } from "../../../../../test/challenges/playTurns";
 
 const { createState, applyAction, getProgress, isLost } = linesRules;
 
@@ -51,16 +49,6 @@ it("starts with five balls and three upcoming balls", () => {
   const { balls, upcomingBalls } = createState("easy", createSeededRandom(1));
 
   expect([balls.length, upcomingBalls.length]).toEqual([5, 3]);
-});
-
-it.each([
-  ["easy", 3],
-  ["medium", 5],
-  ["hard", 8],
-] as const)("sets the %s target to %i lines", (difficulty, expectedCount) => {
-  const state = createState(difficulty, createSeededRandom(1));
-
-  expect(getProgress(state).targetValue).toBe(expectedCount);
 });
 
 describe("a tap", () => {
@@ -204,9 +192,3 @@ it.each(listSeeds(5))(
     ).toEqual([...Array(81).keys()]);
   },
 );
-
-describe.each(DIFFICULTIES)("on %s", (difficulty) => {
-  it.each(listSeeds(3))("is solved by the bot with seed %i", (seed) => {
-    expect(playTurns(linesRules, linesBot, difficulty, seed)).toBe("solved");
-  });
-});

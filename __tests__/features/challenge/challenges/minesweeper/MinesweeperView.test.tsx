@@ -6,21 +6,16 @@ import {
   listRenderedCellIndexes,
 } from "../../../../../test/challenges/boardCells";
 import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
+import { repeatUntil } from "../../../../../test/challenges/repeatUntil";
 import { getLastAnnouncement } from "../../../../../test/getLastAnnouncement";
 
-const SAFE_CELL_COUNT = 56;
-
 it("is solved by tapping the bot's cells", async () => {
-  const { getState, onSolved } = await renderChallenge("minesweeper");
+  const { getState, isSolved, onSolved } = await renderChallenge("minesweeper");
   const cells = getCells();
 
-  for (
-    let index = 0;
-    index < SAFE_CELL_COUNT && onSolved.mock.calls.length === 0;
-    index++
-  ) {
+  await repeatUntil(isSolved, () => {
     fireEvent.press(cells[minesweeperBot.getAction(getState()).cellIndex]);
-  }
+  });
 
   expect(onSolved).toHaveBeenCalledTimes(1);
 });

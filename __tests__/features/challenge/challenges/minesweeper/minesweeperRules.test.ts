@@ -1,11 +1,6 @@
 import { createSeededRandom } from "../../../../../dev/fakes/seededRandom";
 import { minesweeperRules } from "../../../../../src/features/challenge/challenges/minesweeper/minesweeperRules";
-import { DIFFICULTIES } from "../../../../../src/models/Challenge";
-import { minesweeperBot } from "../../../../../test/bots/minesweeperBot";
-import {
-  getOutcome,
-  playTurns,
-} from "../../../../../test/challenges/playTurns";
+import { getOutcome } from "../../../../../test/challenges/playTurns";
 import { listBlockIndexes } from "../../../../../test/solvers/minesweeperSolver";
 
 const tapCell = (cellIndex: number) => ({ type: "tapCell", cellIndex });
@@ -19,12 +14,6 @@ function playActions(actions, difficulty = "easy") {
     minesweeperRules.createState(difficulty, random),
   );
 }
-
-it.each(DIFFICULTIES)("is won by the bot on %s without flags", (difficulty) => {
-  expect(playTurns(minesweeperRules, minesweeperBot, difficulty)).toBe(
-    "solved",
-  );
-});
 
 it.each([
   ["easy", 64, 8],

@@ -1,49 +1,32 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { createGestureController } from "react-native-gesture-handler/jest-utils";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { SnakeState } from "../../../../../src/features/challenge/challenges/snake/snakeRules";
 import { snakeBot } from "../../../../../test/bots/snakeBot";
 import { getSpriteTransform } from "../../../../../test/challenges/arcadeField";
+import { describeRealTimeInput } from "../../../../../test/challenges/realTimeInput";
 import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
+import { repeatUntil } from "../../../../../test/challenges/repeatUntil";
+import {
+  startSwipe,
+  swipeBoard,
+} from "../../../../../test/challenges/swipeGesture";
 import { advanceBy } from "../../../../../test/renderApp";
-
-const PLAY_TIMEOUT_MS = 60_000;
-const SWIPE_END_POINTS = {
-  up: { x: 0, y: -30 },
-  right: { x: 30, y: 0 },
-  down: { x: 0, y: 30 },
-  left: { x: -30, y: 0 },
-};
 
 function renderSnake() {
   return renderChallenge<SnakeState>("snake");
 }
 
-/** Moves a finger from the origin through `points`, and leaves it down. */
-function startSwipe(...points) {
-  const gesture = createGestureController("swipe-area");
-  act(() => {
-    gesture.begin({ x: 0, y: 0 });
-    gesture.activate({ x: 0, y: 0 });
-    points.forEach((point) => gesture.update(point));
-  });
-  return gesture;
-}
-
-function swipeBoard(direction) {
-  const gesture = startSwipe(SWIPE_END_POINTS[direction]);
-  act(() => gesture.end());
-}
-
 async function playUntilEaten(getState: () => SnakeState, eatenCount: number) {
-  const endMs = Date.now() + PLAY_TIMEOUT_MS;
-  while (getState().eatenCount < eatenCount && Date.now() < endMs) {
-    const action = snakeBot.getAction(getState());
-    if (action !== null) {
-      swipeBoard(action.direction);
-    }
-    await advanceBy(snakeBot.intervalMs);
-  }
+  await repeatUntil(
+    () => getState().eatenCount === eatenCount,
+    async () => {
+      const action = snakeBot.getAction(getState());
+      if (action !== null) {
+        swipeBoard(action.direction);
+      }
+      await advanceBy(snakeBot.intervalMs);
+    },
+  );
 }
 
 it("is solved by swipes", async () => {
@@ -72,23 +55,7 @@ it("queues a turn from an accessibility action", async () => {
   expect(getState().queuedTurns).toEqual(["left"]);
 });
 
-it("does not move before the first swipe", async () => {
-  const { getState } = await renderSnake();
-  const initialState = getState();
-
-  await advanceBy(2000);
-
-  expect(getState()).toBe(initialState);
-});
-
-it("reports no input after the last swipe", async () => {
-  const { onInput } = await renderSnake();
-  swipeBoard("left");
-
-  await advanceBy(30_000);
-
-  expect(onInput).toHaveBeenCalledTimes(1);
-});
+describeRealTimeInput("snake", () => swipeBoard("left"));
 
 it("shows a point for an eaten berry", async () => {
   const { getState } = await renderSnake();

@@ -7,10 +7,9 @@ import {
   listRenderedCellIndexes,
 } from "../../../../../test/challenges/boardCells";
 import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
+import { repeatUntil } from "../../../../../test/challenges/repeatUntil";
 import { getLastAnnouncement } from "../../../../../test/getLastAnnouncement";
 import { solveBySingles } from "../../../../../test/solvers/sudokuSolver";
-
-const MAX_ACTION_COUNT = 2 * 41;
 
 function pressKey(label: string | number) {
   fireEvent.press(screen.getByLabelText(String(label)));
@@ -22,22 +21,18 @@ function getConflictingDigit({ givens }): number {
 }
 
 it("is solved by tapping the bot's cells and keys", async () => {
-  const { getState, onSolved } = await renderChallenge("sudoku");
+  const { getState, isSolved, onSolved } = await renderChallenge("sudoku");
   const cells = getCells();
   const keys = screen.getAllByLabelText(/^\d$/);
 
-  for (
-    let index = 0;
-    index < MAX_ACTION_COUNT && getState().digits.includes(0);
-    index++
-  ) {
+  await repeatUntil(isSolved, () => {
     const action = sudokuBot.getAction(getState());
     fireEvent.press(
       action.type === "selectCell"
         ? cells[action.cellIndex]
         : keys[action.digit - 1],
     );
-  }
+  });
 
   expect(onSolved).toHaveBeenCalledTimes(1);
 });

@@ -1,11 +1,13 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { TetrisState } from "../../../../../src/features/challenge/challenges/tetris/tetrisRules";
 import { tetrisBot } from "../../../../../test/bots/tetrisBot";
+import { describeRealTimeInput } from "../../../../../test/challenges/realTimeInput";
 import { renderChallenge } from "../../../../../test/challenges/renderChallenge";
+import { listRenderedElements } from "../../../../../test/challenges/renderedElements";
+import { repeatUntil } from "../../../../../test/challenges/repeatUntil";
 import { advanceBy, pressControl } from "../../../../../test/renderApp";
 
-const PLAY_TIMEOUT_MS = 60_000;
 const FALL_INTERVAL_MS = 1000;
 const LABEL_BY_ACTION = {
   left: "Move left",
@@ -33,18 +35,14 @@ async function playUntilCleared(
   getState: () => TetrisState,
   lineCount: number,
 ) {
-  const endMs = Date.now() + PLAY_TIMEOUT_MS;
-  while (getState().clearedLineCount < lineCount && Date.now() < endMs) {
-    tapKey(LABEL_BY_ACTION[tetrisBot.getAction(getState())]);
-    await advanceBy(tetrisBot.intervalMs);
-  }
+  await repeatUntil(
+    () => getState().clearedLineCount >= lineCount,
+    () => tapKey(LABEL_BY_ACTION[tetrisBot.getAction(getState())]),
+  );
 }
 
-/** Returns the props object of every native element. An element that renders again gets a new one. */
-function listNativeProps() {
-  return screen.UNSAFE_root.findAll(({ type }) => typeof type === "string").map(
-    ({ props }) => props,
-  );
+function listNativeElements() {
+  return screen.UNSAFE_root.findAll(({ type }) => typeof type === "string");
 }
 
 it("is solved with the four keys", async () => {
@@ -73,24 +71,9 @@ it("explains a loss", async () => {
   expect(screen.getByText(/Stacked too high/)).toBeVisible();
 });
 
-describe("input", () => {
-  it("does not move before the first key", async () => {
-    const { getState } = await renderTetris();
+describeRealTimeInput("tetris", () => tapKey("Move left"));
 
-    await advanceBy(2 * FALL_INTERVAL_MS);
-
-    expect(getState().piece.row).toBe(0);
-  });
-
-  it("reports no input after the last tap", async () => {
-    const { onInput } = await renderTetris();
-    tapKey("Move left");
-
-    await advanceBy(30_000);
-
-    expect(onInput).toHaveBeenCalledTimes(1);
-  });
-
+describe("the keys", () => {
   it("moves the piece to the wall while a key is held", async () => {
     const { getState } = await renderTetris();
     holdKey("Move left");
@@ -150,13 +133,10 @@ describe("rendering", () => {
   it("renders only the four falling blocks in a fall", async () => {
     await renderTetris();
     tapKey("Drop");
-    const previousProps = new Set(listNativeProps());
 
-    await advanceBy(FALL_INTERVAL_MS + 100);
-
-    const renderedTestIds = listNativeProps()
-      .filter((props) => !previousProps.has(props))
-      .map(({ testID }) => testID);
+    const renderedTestIds = listRenderedElements(listNativeElements, () =>
+      act(() => jest.advanceTimersByTime(FALL_INTERVAL_MS + 100)),
+    ).map(({ props }) => props.testID);
     expect(renderedTestIds).toEqual(Array(4).fill("tetris-falling-block"));
   });
 });

@@ -1,12 +1,7 @@
 import { createSeededRandom } from "../../../../../dev/fakes/seededRandom";
 import { getCandidateReplies } from "../../../../../src/features/challenge/challenges/ticTacToe/opponent";
 import { ticTacToeRules } from "../../../../../src/features/challenge/challenges/ticTacToe/ticTacToeRules";
-import { DIFFICULTIES } from "../../../../../src/models/Challenge";
-import { ticTacToeBot } from "../../../../../test/bots/ticTacToeBot";
-import {
-  getOutcome,
-  playTurns,
-} from "../../../../../test/challenges/playTurns";
+import { getOutcome } from "../../../../../test/challenges/playTurns";
 import {
   hasWon,
   listEmptyIndexes,
@@ -50,10 +45,6 @@ function countPlayerWins(board, difficulty): number {
   }
   return winCount;
 }
-
-it.each(DIFFICULTIES)("is won by the bot on %s", (difficulty) => {
-  expect(playTurns(ticTacToeRules, ticTacToeBot, difficulty)).toBe("solved");
-});
 
 it("loses no line of play on Hard", () => {
   expect(countPlayerWins(parseBoard("... ... ..."), "hard")).toBe(0);

@@ -33,6 +33,7 @@ export function GateCounter({ passedCount }: GateCounterProps) {
       <ParticleBurst
         x={CENTER_X}
         y={CENTER_Y}
+        size={3 * SIZE}
         hue={hues.amber}
         progress={progress}
       />
