@@ -73,7 +73,7 @@ export function checkPropertyLists(): string {
       listDifferences(
         filePath,
         readPlistStrings(filePath, "com.apple.security.application-groups"),
-        listSwiftMatches(SHARED_DIRECTORY, /(?<=suiteName: ")[^"]+/g),
+        listSwiftMatches(SHARED_DIRECTORY, /(?<=appGroupId = ")[^"]+/g),
       ),
     ),
     ...listDifferences(

@@ -24,7 +24,7 @@ export interface Spec extends TurboModule {
   /** Resolves with the unacknowledged `IntentEvent[]`, oldest first. */
   listIntentEvents(): Promise<string>;
   acknowledgeIntentEvents(eventIds: string[]): Promise<void>;
-  /** Resolves with the value of `key` in UserDefaults. An absent one is null or undefined. */
+  /** Resolves with the stored value of `key`. An absent one is null or undefined. */
   readAdapterState(key: string): Promise<string | null>;
   writeAdapterState(key: string, valueJson: string): Promise<void>;
   /** Stores `WidgetOccurrence[]` and reloads the widget. */

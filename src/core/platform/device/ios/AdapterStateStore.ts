@@ -57,7 +57,7 @@ const WRITE_ORDER: readonly StateKey[] = [
   "entries",
 ];
 
-/** Keeps each field of `AdapterState` in UserDefaults, independently of the app's storage. */
+/** Keeps each field of `AdapterState` in a native file, independently of the app's storage. */
 export class AdapterStateStore {
   private savedValues: Partial<Record<StateKey, unknown>> = {};
 
