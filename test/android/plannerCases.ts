@@ -11,7 +11,7 @@ import { createOccurrenceId } from "../../src/core/time/occurrences";
 import {
   buildInstantEntry,
   buildLocalTimeEntry,
-} from "../contracts/AlarmDeviceDriver";
+} from "../contracts/entryBuilders";
 import scenarios from "../fixtures/android-planner-cases.json";
 import fireTimeCases from "../fixtures/fire-time-cases.json";
 import { AlarmPlanner } from "./alarmPlanner";

@@ -1,40 +1,10 @@
 import { FakeTimeZone } from "../../dev/fakes/FakeTimeZone";
 import type {
   AlarmSound,
-  InstantEntry,
-  LocalTimeEntry,
   SystemAlarms,
 } from "../../src/core/platform/systemAlarms";
 import { START_TIME } from "../builders";
 import type { AlarmDevice, AlarmDeviceOptions } from "./AlarmDevice";
-
-const ENTRY_DEFAULTS = {
-  name: "Work",
-  ringtoneFile: "tone_lark.wav",
-  vibrationEnabled: true,
-  gradualVolumeEnabled: false,
-};
-
-/** Returns a daily 07:00 entry that is active from the driver's start time. */
-export function buildLocalTimeEntry(
-  overrides: Partial<LocalTimeEntry> = {},
-): LocalTimeEntry {
-  return {
-    ...ENTRY_DEFAULTS,
-    kind: "localTime",
-    alarmId: "alarm-a",
-    hour: 7,
-    minute: 0,
-    repeatDays: [0, 1, 2, 3, 4, 5, 6],
-    activeFromMs: Date.parse(START_TIME),
-    skippedEpochDay: null,
-    ...overrides,
-  };
-}
-
-export function buildInstantEntry(fireAtMs: number): InstantEntry {
-  return { ...ENTRY_DEFAULTS, kind: "instant", alarmId: "one-off", fireAtMs };
-}
 
 /** Runs an `AlarmDevice` on Jest's fake timers, from Monday 06:00 in London, with the app open. */
 export class AlarmDeviceDriver<Device extends AlarmDevice = AlarmDevice> {

@@ -1,5 +1,6 @@
 import type { CreateAlarmDevice } from "./AlarmDevice";
-import { AlarmDeviceDriver, buildLocalTimeEntry } from "./AlarmDeviceDriver";
+import { AlarmDeviceDriver } from "./AlarmDeviceDriver";
+import { buildLocalTimeEntry } from "./entryBuilders";
 
 /** Declares the tests of `SystemAlarms` and `AlarmSound` that concern an open occurrence. */
 export function describeRingContract(createDevice: CreateAlarmDevice) {

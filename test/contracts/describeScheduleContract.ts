@@ -1,10 +1,7 @@
 import { getEpochDay } from "../../src/core/time/localTime";
 import type { CreateAlarmDevice } from "./AlarmDevice";
-import {
-  AlarmDeviceDriver,
-  buildInstantEntry,
-  buildLocalTimeEntry,
-} from "./AlarmDeviceDriver";
+import { AlarmDeviceDriver } from "./AlarmDeviceDriver";
+import { buildInstantEntry, buildLocalTimeEntry } from "./entryBuilders";
 
 /** Declares the tests of `SystemAlarms` that concern when an occurrence fires. */
 export function describeScheduleContract(createDevice: CreateAlarmDevice) {

@@ -18,7 +18,11 @@ const NATIVE_ENTRY_PATTERNS: Record<Platform, RegExp> = {
 
 function listNativePackageNames(platform: Platform): string[] {
   const { dependencies } = JSON.parse(readFileSync("package.json", "utf8"));
-  return Object.keys(dependencies).filter((packageName) =>
+  // The Podfile adds React Native's own pods.
+  const libraryNames = Object.keys(dependencies).filter(
+    (packageName) => packageName !== "react-native",
+  );
+  return libraryNames.filter((packageName) =>
     readdirSync(path.join("node_modules", packageName)).some((entryName) =>
       NATIVE_ENTRY_PATTERNS[platform].test(entryName),
     ),

@@ -2,10 +2,8 @@ import {
   type AndroidAlarmDevice,
   createAndroidAlarmDevice,
 } from "../../../../../test/android/createAndroidAlarmDevice";
-import {
-  AlarmDeviceDriver,
-  buildLocalTimeEntry,
-} from "../../../../../test/contracts/AlarmDeviceDriver";
+import { AlarmDeviceDriver } from "../../../../../test/contracts/AlarmDeviceDriver";
+import { buildLocalTimeEntry } from "../../../../../test/contracts/entryBuilders";
 
 let driver: AlarmDeviceDriver<AndroidAlarmDevice>;
 let device: AndroidAlarmDevice;

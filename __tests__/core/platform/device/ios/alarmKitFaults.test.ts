@@ -1,7 +1,5 @@
-import {
-  AlarmDeviceDriver,
-  buildLocalTimeEntry,
-} from "../../../../../test/contracts/AlarmDeviceDriver";
+import { AlarmDeviceDriver } from "../../../../../test/contracts/AlarmDeviceDriver";
+import { buildLocalTimeEntry } from "../../../../../test/contracts/entryBuilders";
 import { createIosAlarmDevice } from "../../../../../test/ios/createIosAlarmDevice";
 
 type IosDevice = ReturnType<typeof createIosAlarmDevice>;

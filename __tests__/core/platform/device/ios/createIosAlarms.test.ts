@@ -1,9 +1,9 @@
 import { getEpochDay } from "../../../../../src/core/time/localTime";
+import { AlarmDeviceDriver } from "../../../../../test/contracts/AlarmDeviceDriver";
 import {
-  AlarmDeviceDriver,
   buildInstantEntry,
   buildLocalTimeEntry,
-} from "../../../../../test/contracts/AlarmDeviceDriver";
+} from "../../../../../test/contracts/entryBuilders";
 import { createIosAlarmDevice } from "../../../../../test/ios/createIosAlarmDevice";
 
 let driver: AlarmDeviceDriver<ReturnType<typeof createIosAlarmDevice>>;

@@ -1,7 +1,7 @@
 import { planSchedule } from "../../../../../src/core/platform/device/ios/planSchedule";
 import { planSystemAlarms } from "../../../../../src/core/platform/device/ios/planSystemAlarms";
 import { getEpochDay } from "../../../../../src/core/time/localTime";
-import { buildLocalTimeEntry } from "../../../../../test/contracts/AlarmDeviceDriver";
+import { buildLocalTimeEntry } from "../../../../../test/contracts/entryBuilders";
 
 /** A Monday. */
 const NOW_MS = Date.parse("2027-01-11T06:00:00Z");

@@ -1,7 +1,5 @@
-import {
-  AlarmDeviceDriver,
-  buildLocalTimeEntry,
-} from "../../../../../test/contracts/AlarmDeviceDriver";
+import { AlarmDeviceDriver } from "../../../../../test/contracts/AlarmDeviceDriver";
+import { buildLocalTimeEntry } from "../../../../../test/contracts/entryBuilders";
 import { createIosAlarmDevice } from "../../../../../test/ios/createIosAlarmDevice";
 
 async function solveFor(driver, durationSec: number) {
