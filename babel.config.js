@@ -11,6 +11,7 @@ const inlineRequiresPreset = {
         "./src/app",
         "./src/navigation",
         "./src/features/challenge/catalog.ts",
+        "./src/features/ringing/components/SessionFlow.tsx",
         "./src/core/platform/device/accelerometer.ts",
       ],
       plugins: [inlineRequiresPlugin],

@@ -3,13 +3,10 @@ import { Portal } from "react-native-paper";
 
 import { loadStatusAtom } from "../atoms/storedStateAtoms";
 import { RingingOverlay } from "../features/ringing/components/RingingOverlay";
-import { useServices } from "../hooks/useServices";
-import { AppNavigator } from "../navigation/AppNavigator";
-import { FailureScreen } from "./FailureScreen";
+import { MainContent } from "./MainContent";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
 
 export function AppContent() {
-  const { commands } = useServices();
   const loadStatus = useAtomValue(loadStatusAtom);
 
   // The app may be over the Lock Screen, so nothing renders until the sessions are known.
@@ -21,11 +18,7 @@ export function AppContent() {
       {/* This boundary and portal host keep errors and dialogs underneath the ringing screens. */}
       <ScreenErrorBoundary>
         <Portal.Host>
-          {loadStatus === "loaded" ? (
-            <AppNavigator />
-          ) : (
-            <FailureScreen failure="loadFailed" onRetry={commands.syncState} />
-          )}
+          <MainContent isLoaded={loadStatus === "loaded"} />
         </Portal.Host>
       </ScreenErrorBoundary>
     </RingingOverlay>
