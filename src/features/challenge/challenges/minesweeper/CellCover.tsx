@@ -1,15 +1,10 @@
-import { StyleSheet } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from "react-native-reanimated";
+import { useState } from "react";
 
 import { hues } from "../../../../theme/palette";
 import { PieceTile } from "../../components/PieceTile";
 import { ScaleIn } from "../../components/ScaleIn";
 import { FlagIcon } from "./FlagIcon";
-
-const REVEAL_TIMING = { duration: 160 };
+import { RevealEffect } from "./RevealEffect";
 
 interface CellCoverProps {
   size: number;
@@ -17,23 +12,20 @@ interface CellCoverProps {
   isRevealed: boolean;
 }
 
-/** The tile over a cell. It shrinks and fades when the cell is revealed. */
+/** The tile over a cell. It is static until its reveal, because 100 animated views are slow to mount. */
 export function CellCover({ size, isFlagged, isRevealed }: CellCoverProps) {
-  const hue = isFlagged ? hues.amber : hues.sand;
-  const revealStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isRevealed ? 0 : 1, REVEAL_TIMING),
-    transform: [{ scale: withTiming(isRevealed ? 0.4 : 1, REVEAL_TIMING) }],
-  }));
+  const [wasRevealedAtMount] = useState(isRevealed);
 
+  if (isRevealed) {
+    return wasRevealedAtMount ? null : <RevealEffect size={size} />;
+  }
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, revealStyle]}>
-      <PieceTile hue={hue} size={size}>
-        {isFlagged && (
-          <ScaleIn>
-            <FlagIcon size={size * 0.68} />
-          </ScaleIn>
-        )}
-      </PieceTile>
-    </Animated.View>
+    <PieceTile hue={isFlagged ? hues.amber : hues.sand} size={size}>
+      {isFlagged && (
+        <ScaleIn>
+          <FlagIcon size={size * 0.68} />
+        </ScaleIn>
+      )}
+    </PieceTile>
   );
 }
