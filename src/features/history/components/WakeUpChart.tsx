@@ -26,9 +26,6 @@ export function WakeUpChart({ wakeUps }: WakeUpChartProps) {
     MIN_SCALE_MS,
     ...wakeUps.map(({ durationMs }) => durationMs),
   );
-  const dates = wakeUps.map(({ firedLocalMs }) =>
-    formatLocalDate(firedLocalMs),
-  );
   const secondaryText = { color: colors.onSurfaceVariant };
 
   return (
@@ -100,15 +97,15 @@ export function WakeUpChart({ wakeUps }: WakeUpChartProps) {
           maxFontSizeMultiplier={1.5}
           style={secondaryText}
         >
-          {dates[0]}
+          {formatLocalDate(wakeUps[0].firedLocalMs)}
         </Text>
-        {dates.length > 1 && (
+        {wakeUps.length > 1 && (
           <Text
             variant="bodySmall"
             maxFontSizeMultiplier={1.5}
             style={secondaryText}
           >
-            {dates[dates.length - 1]}
+            {formatLocalDate(wakeUps[wakeUps.length - 1].firedLocalMs)}
           </Text>
         )}
       </View>

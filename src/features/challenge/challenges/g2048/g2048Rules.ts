@@ -44,13 +44,18 @@ export interface G2048Action {
   direction: Direction;
 }
 
-function findTile(state: G2048State, cellIndex: number) {
-  return state.tiles.find((tile) => tile.cellIndex === cellIndex);
+function getTilesByCell({ tiles }: G2048State): (NumberTile | undefined)[] {
+  const tilesByCell = new Array(CELL_INDEXES.length);
+  for (const tile of tiles) {
+    tilesByCell[tile.cellIndex] = tile;
+  }
+  return tilesByCell;
 }
 
 function insertRandomTile(state: G2048State, random: RandomSource): G2048State {
+  const tilesByCell = getTilesByCell(state);
   const emptyIndexes = CELL_INDEXES.filter(
-    (cellIndex) => findTile(state, cellIndex) === undefined,
+    (cellIndex) => tilesByCell[cellIndex] === undefined,
   );
   const tile: NumberTile = {
     id: state.nextTileId,
@@ -66,12 +71,15 @@ export function slideTiles(
   state: G2048State,
   direction: Direction,
 ): G2048State | null {
+  const tilesByCell = getTilesByCell(state);
   const tiles: NumberTile[] = [];
   const consumedTiles: NumberTile[] = [];
   let { nextTileId } = state;
 
   for (const line of LINES_BY_DIRECTION[direction]) {
-    const queue = line.flatMap((cellIndex) => findTile(state, cellIndex) ?? []);
+    const queue = line
+      .map((cellIndex) => tilesByCell[cellIndex])
+      .filter((tile) => tile !== undefined);
     for (const cellIndex of line) {
       const tile = queue.shift();
       if (tile === undefined) {
@@ -94,7 +102,7 @@ export function slideTiles(
     }
   }
 
-  const hasMoved = tiles.some((tile) => !state.tiles.includes(tile));
+  const hasMoved = tiles.some((tile) => tile !== tilesByCell[tile.cellIndex]);
   return hasMoved
     ? { ...state, tiles, consumedTiles, nextTileId, blockedAction: null }
     : null;
