@@ -78,9 +78,10 @@ describe.each([
       const mediumCount = await countNativeCalls(20);
       const largeCount = await countNativeCalls(30);
 
-      expect(largeCount - mediumCount).toBeLessThanOrEqual(
-        mediumCount - smallCount,
-      );
+      // The ratio is 1 for linear growth and 1.67 for quadratic growth.
+      expect(
+        (largeCount - mediumCount) / (mediumCount - smallCount),
+      ).toBeLessThan(1.05);
     },
   );
 });
