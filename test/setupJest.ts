@@ -8,6 +8,9 @@ globalThis.requestAnimationFrame = (callback) =>
   setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS);
 globalThis.cancelAnimationFrame = (frameId) => clearTimeout(frameId);
 
+// Development builds capture a stack for each element and worklet, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 afterEach(() => {
   jest.useRealTimers();
 });
