@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 import { State } from "react-native-gesture-handler";
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 
+import { WHEEL_ITEM_HEIGHT } from "../src/features/alarm/components/editor/WheelColumn";
 import { advanceBy } from "./renderApp";
 
 export function selectWheelItem(wheelName: string, itemText: string) {
@@ -12,6 +14,13 @@ export function selectWheelItem(wheelName: string, itemText: string) {
     within(screen.getByLabelText(wheelName)).getByText(itemText, {
       includeHiddenElements: true,
     }),
+  );
+}
+
+export function scrollWheel(wheelName: string, itemIndex: number) {
+  fireEvent.scroll(
+    within(screen.getByLabelText(wheelName)).UNSAFE_getByType(ScrollView),
+    { nativeEvent: { contentOffset: { y: itemIndex * WHEEL_ITEM_HEIGHT } } },
   );
 }
 

@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
-import { Portal } from "react-native-paper";
 
 import { loadStatusAtom } from "../atoms/storedStateAtoms";
+import { DialogHost } from "../components/DialogHost";
 import { RingingOverlay } from "../features/ringing/components/RingingOverlay";
 import { MainContent } from "./MainContent";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
@@ -15,11 +15,11 @@ export function AppContent() {
   }
   return (
     <RingingOverlay>
-      {/* This boundary and portal host keep errors and dialogs underneath the ringing screens. */}
+      {/* This boundary and dialog host keep errors and dialogs underneath the ringing screens. */}
       <ScreenErrorBoundary>
-        <Portal.Host>
+        <DialogHost>
           <MainContent isLoaded={loadStatus === "loaded"} />
-        </Portal.Host>
+        </DialogHost>
       </ScreenErrorBoundary>
     </RingingOverlay>
   );

@@ -1,9 +1,13 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useSetAtom } from "jotai";
+import { useEffect } from "react";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { Dialog, Portal, Text } from "react-native-paper";
 
+import { openDialogCountAtom } from "../atoms/dialogAtoms";
 import { spacing } from "../theme/spacing";
 import { useAppTheme } from "../theme/theme";
 import { TextButton } from "./TextButton";
+import { TileButton } from "./TileButton";
 
 interface ConfirmDialogProps {
   title: string;
@@ -26,25 +30,36 @@ export function ConfirmDialog({
   onConfirm,
 }: ConfirmDialogProps) {
   const { colors } = useAppTheme();
+  const setOpenDialogCount = useSetAtom(openDialogCountAtom);
+
+  useEffect(() => {
+    setOpenDialogCount((count) => count + 1);
+    Keyboard.dismiss();
+    return () => setOpenDialogCount((count) => count - 1);
+  }, [setOpenDialogCount]);
 
   return (
     <Portal>
       <Dialog visible style={styles.dialog} onDismiss={onCancel}>
         <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="titleLarge">
+          <Text role="heading" variant="titleLarge" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
-          <Text variant="bodyLarge" style={{ color: colors.onSurfaceVariant }}>
+          <Text
+            variant="bodyLarge"
+            maxFontSizeMultiplier={1.5}
+            style={{ color: colors.onSurfaceVariant }}
+          >
             {message}
           </Text>
         </ScrollView>
         <View style={styles.actions}>
-          <TextButton label={cancelLabel} onPress={onCancel} />
-          <TextButton
+          <TileButton
             label={confirmLabel}
-            color={isDestructive ? colors.error : undefined}
+            tone={isDestructive ? "destructive" : "accent"}
             onPress={onConfirm}
           />
+          <TextButton label={cancelLabel} onPress={onCancel} />
         </View>
       </Dialog>
     </Portal>
@@ -54,10 +69,5 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   dialog: { maxHeight: "90%" },
   content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "flex-end",
-    padding: spacing.md,
-  },
+  actions: { gap: spacing.xs, padding: spacing.xl, paddingBottom: spacing.md },
 });

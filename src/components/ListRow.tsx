@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
   },
-  labels: { flex: 1, paddingVertical: spacing.sm },
+  labels: { flex: 1, paddingVertical: spacing.md },
 });

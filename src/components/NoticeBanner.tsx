@@ -31,6 +31,7 @@ export function NoticeBanner({
         <Text
           role="alert"
           variant="bodyMedium"
+          maxFontSizeMultiplier={1.5}
           style={[styles.message, { color }]}
         >
           {message}

@@ -1,20 +1,21 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StatusBar, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Appbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { spacing } from "../theme/spacing";
+import { useGoBack } from "../hooks/useGoBack";
 import { useAppTheme } from "../theme/theme";
 import { HeaderButton } from "./HeaderButton";
+import { ScreenFooter } from "./ScreenFooter";
+import { ScreenStatusBar } from "./ScreenStatusBar";
 import { ToastBar } from "./ToastBar";
 
 interface ScreenLayoutProps {
   title: string;
   /** `HeaderButton` elements at the end of the app bar. */
   actions?: ReactNode;
-  /** Controls that stay at the bottom, within thumb reach. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -27,24 +28,21 @@ export function ScreenLayout({
   children,
 }: ScreenLayoutProps) {
   const { t } = useTranslation();
-  const theme = useAppTheme();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const backgroundColor = theme.colors.background;
+  const backgroundColor = useAppTheme().colors.background;
 
   return (
     <View
       style={[styles.fill, { backgroundColor, paddingBottom: insets.bottom }]}
     >
-      {isFocused && (
-        <StatusBar barStyle={theme.dark ? "light-content" : "dark-content"} />
-      )}
+      <ScreenStatusBar />
       <Appbar.Header mode="small" style={{ backgroundColor }}>
         <HeaderButton
           icon="arrow-left"
           label={t("common.back")}
-          onPress={navigation.goBack}
+          onPress={goBack}
         />
         <Appbar.Content title={title} titleMaxFontSizeMultiplier={1.3} />
         {actions}
@@ -53,7 +51,7 @@ export function ScreenLayout({
         {children}
         <View style={styles.toastArea}>{isFocused && <ToastBar />}</View>
       </View>
-      {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+      {footer !== undefined && <ScreenFooter>{footer}</ScreenFooter>}
     </View>
   );
 }
@@ -67,5 +65,4 @@ const styles = StyleSheet.create({
     left: 0,
     pointerEvents: "box-none",
   },
-  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

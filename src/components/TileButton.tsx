@@ -13,7 +13,7 @@ interface TileButtonProps {
   /** A smaller second line. */
   caption?: string;
   icon?: string;
-  tone?: "accent" | "neutral";
+  tone?: "accent" | "neutral" | "destructive";
   isLarge?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -31,7 +31,11 @@ export function TileButton({
   onPress,
 }: TileButtonProps) {
   const theme = useAppTheme();
-  const hue = tone === "accent" ? hues.amber : getNeutralHue(theme);
+  const hue = {
+    accent: hues.amber,
+    neutral: getNeutralHue(theme),
+    destructive: hues.coral,
+  }[tone];
   const textStyle = [styles.text, { color: hue.onFace }];
 
   return (

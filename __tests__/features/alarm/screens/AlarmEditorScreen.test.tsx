@@ -1,8 +1,10 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
-import { ScrollView } from "react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
-import { WHEEL_ITEM_HEIGHT } from "../../../../src/features/alarm/components/editor/WheelColumn";
-import { selectWheelItem, typeName } from "../../../../test/alarmScreens";
+import {
+  scrollWheel,
+  selectWheelItem,
+  typeName,
+} from "../../../../test/alarmScreens";
 import { buildAlarm } from "../../../../test/builders";
 import { createTestPhone } from "../../../../test/createTestPhone";
 import {
@@ -38,12 +40,7 @@ describe("the form", () => {
   it("follows a scroll of the wheel in Rings in", async () => {
     await openNewAlarm();
 
-    fireEvent.scroll(
-      within(screen.getByLabelText("Minute")).UNSAFE_getByType(ScrollView),
-      {
-        nativeEvent: { contentOffset: { y: 20 * WHEEL_ITEM_HEIGHT } },
-      },
-    );
+    scrollWheel("Minute", 20);
 
     expect(screen.getByText("Rings in 1 h 20 min")).toBeVisible();
   });
@@ -140,6 +137,16 @@ describe("Save", () => {
       expect(screen.getByLabelText("Name")).toHaveDisplayValue("Gym");
     },
   );
+
+  it("stops a wheel that is still scrolling", async () => {
+    await openNewAlarm();
+    fireEvent.press(screen.getByLabelText("Save"));
+
+    scrollWheel("Minute", 20);
+
+    expect(screen.getByText("Rings in 1 h")).toBeVisible();
+    await advanceBy(0);
+  });
 
   it("refuses the 101st alarm", async () => {
     const alarms = Array.from({ length: 100 }, (_, index) =>

@@ -4,6 +4,7 @@ import { TileSwitch } from "../../../../src/components/TileSwitch";
 import { swipeRow } from "../../../../test/alarmScreens";
 import { buildAlarm, EVERY_DAY } from "../../../../test/builders";
 import { createTestPhone } from "../../../../test/createTestPhone";
+import { getLastAnnouncement } from "../../../../test/getLastAnnouncement";
 import {
   advanceBy,
   advanceTo,
@@ -132,6 +133,12 @@ describe("with two alarms", () => {
 
     expect(screen.getByText("Work")).toBeVisible();
     expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
+  });
+
+  it("announces the deletion to a screen reader", async () => {
+    await swipeRow("alarm-a");
+
+    expect(getLastAnnouncement()).toBe("Alarm deleted");
   });
 
   it("withdraws Undo after 5 s", async () => {

@@ -1,8 +1,14 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { StatusBar } from "react-native";
 
 import { buildAlarm } from "../../../../test/builders";
 import { createTestPhone } from "../../../../test/createTestPhone";
-import { advanceBy, pressControl, renderApp } from "../../../../test/renderApp";
+import {
+  advanceBy,
+  advanceTo,
+  pressControl,
+  renderApp,
+} from "../../../../test/renderApp";
 import { typePhrase } from "../../../../test/typePhrase";
 
 async function openPicker(isPro = false) {
@@ -46,6 +52,18 @@ it("keeps a locked choice out of the editor", async () => {
   expect(screen.getByText("Password · 1 word")).toBeVisible();
 });
 
+it("closes only the picker on a double tap of Done", async () => {
+  await openPicker();
+  const doneButton = screen.getByRole("button", { name: "Done" });
+
+  await act(async () => {
+    fireEvent.press(doneButton);
+    fireEvent.press(doneButton);
+  });
+
+  expect(screen.getByText("Edit alarm")).toBeVisible();
+});
+
 describe("Practice", () => {
   let phone;
 
@@ -62,6 +80,14 @@ describe("Practice", () => {
     await pressControl("Exit practice");
 
     expect(screen.getByRole("button", { name: "Try" })).toBeVisible();
+  });
+
+  it("leaves the status bar to the Ringing Screen when an alarm ends it", async () => {
+    await advanceTo("2027-01-11T07:00:00Z");
+
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
+      "light-content",
+    );
   });
 
   it("shows the time of a solve", async () => {

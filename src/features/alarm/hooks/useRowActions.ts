@@ -29,6 +29,10 @@ export function useRowActions(): RowActions {
   return useMemo(
     () => ({
       openEditor(alarm) {
+        // A second tap during the transition would replace the open editor's alarm.
+        if (!navigation.isFocused()) {
+          return;
+        }
         store.set(editorDraftAtom, alarm ?? DEFAULT_ALARM_DRAFT);
         navigation.navigate("AlarmEditor", {
           alarmId: alarm?.id ?? createUuid(dependencies.random),

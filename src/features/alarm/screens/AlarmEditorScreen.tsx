@@ -22,7 +22,6 @@ import { DEFAULT_CHALLENGE_OPTION } from "../../../models/Challenge";
 import { spacing } from "../../../theme/spacing";
 import { DiscardGuard } from "../components/editor/DiscardGuard";
 import { EditorForm } from "../components/editor/EditorForm";
-import { PermissionBanner } from "../components/PermissionBanner";
 import { useDeleteWithUndo } from "../hooks/useDeleteWithUndo";
 import { useSaveAlarm } from "../hooks/useSaveAlarm";
 import { hasDraftChanges } from "../logic/draftChanges";
@@ -113,12 +112,11 @@ export function AlarmEditorScreen({
         </View>
       }
     >
-      {isPermissionDenied && (
-        <View style={styles.banner}>
-          <PermissionBanner />
-        </View>
-      )}
-      <EditorForm alarmId={alarmId} />
+      <EditorForm
+        alarmId={alarmId}
+        isPermissionDenied={isPermissionDenied}
+        isSaving={isSaving}
+      />
       <DiscardGuard
         hasChanges={
           !isFinished &&
@@ -151,7 +149,6 @@ export function AlarmEditorScreen({
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   buttons: { flexDirection: "row", gap: spacing.md },
   saveButton: { flex: 1 },
 });

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { savedAlarmsAtom } from "../../../atoms/storedStateAtoms";
 import { armedAlarmsAtom } from "../../../atoms/systemAtoms";
-import { LarkMark } from "../../../components/LarkMark";
 import { MessagePanel } from "../../../components/MessagePanel";
 import { TileButton } from "../../../components/TileButton";
 import type { ScreenProps } from "../../../core/routes";
@@ -15,6 +14,7 @@ import { useServices } from "../../../hooks/useServices";
 import { useAppTheme } from "../../../theme/theme";
 import { AlarmRow } from "../components/list/AlarmRow";
 import { CountdownHeader } from "../components/list/CountdownHeader";
+import { EmptyListHeader } from "../components/list/EmptyListHeader";
 import {
   FLOATING_CONTROLS_HEIGHT,
   FloatingControls,
@@ -39,6 +39,12 @@ const appbar = <HomeAppbar />;
 const listHeader = (
   <>
     <CountdownHeader />
+    <ListNotices />
+  </>
+);
+const emptyListHeader = (
+  <>
+    <EmptyListHeader />
     <ListNotices />
   </>
 );
@@ -69,10 +75,9 @@ export function AlarmsScreen({ navigation, route }: ScreenProps<"AlarmList">) {
         // An overscroll would open a gap between the app bar and the sky.
         bounces={false}
         contentContainerStyle={[styles.content, { paddingBottom }]}
-        ListHeaderComponent={listHeader}
+        ListHeaderComponent={hasAlarms ? listHeader : emptyListHeader}
         ListEmptyComponent={
           <MessagePanel
-            illustration={<LarkMark size={112} />}
             title={t("alarm.list.emptyTitle")}
             message={t("alarm.list.emptyMessage")}
           >

@@ -8,7 +8,7 @@ import { ListGroup } from "../../../components/ListGroup";
 import { PressableTile } from "../../../components/PressableTile";
 import { ScreenLayout } from "../../../components/ScreenLayout";
 import { RINGTONES } from "../../../core/ringtones";
-import type { ScreenProps } from "../../../core/routes";
+import { useGoBack } from "../../../hooks/useGoBack";
 import { type Ringtone, SHUFFLE_RINGTONE_ID } from "../../../models/Ringtone";
 import { hues } from "../../../theme/palette";
 import { MIN_TOUCH_SIZE, spacing } from "../../../theme/spacing";
@@ -17,11 +17,10 @@ import { HarshnessMeter } from "../components/HarshnessMeter";
 import { RingtoneRow } from "../components/RingtoneRow";
 import { useRingtonePreview } from "../hooks/useRingtonePreview";
 
-export function RingtonePickerScreen({
-  navigation,
-}: ScreenProps<"RingtonePicker">) {
+export function RingtonePickerScreen() {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const goBack = useGoBack();
   const selectedId = useAtomValue(editorDraftAtom).ringtoneId;
   const patchDraft = useSetAtom(patchDraftAtom);
   const { previewedRingtone, setPreviewedRingtone } = useRingtonePreview();
@@ -29,7 +28,7 @@ export function RingtonePickerScreen({
 
   function handleSelect(ringtoneId: string) {
     patchDraft({ ringtoneId });
-    navigation.goBack();
+    goBack();
   }
 
   function renderPreviewButton(ringtone: Ringtone) {

@@ -1,6 +1,11 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import {
+  type LayoutChangeEvent,
+  Pressable,
+  StyleSheet,
+  View,
+} from "react-native";
 import { Icon, Text } from "react-native-paper";
 
 import type { ChallengeOption, ChallengeType } from "../../../models/Challenge";
@@ -11,6 +16,7 @@ import { ChallengeDrawing } from "./ChallengeDrawing";
 interface ChallengeCardProps extends ChallengeOption {
   isLocked: boolean;
   isSelected: boolean;
+  onLayout?(event: LayoutChangeEvent): void;
   onSelect(challengeType: ChallengeType): void;
 }
 
@@ -20,6 +26,7 @@ export const ChallengeCard = memo(
     difficulty,
     isLocked,
     isSelected,
+    onLayout,
     onSelect,
   }: ChallengeCardProps) => {
     const { t } = useTranslation();
@@ -42,6 +49,7 @@ export const ChallengeCard = memo(
           { backgroundColor },
           pressed && styles.pressed,
         ]}
+        onLayout={onLayout}
         onPress={() => onSelect(challengeType)}
       >
         <ChallengeDrawing challengeType={challengeType} />

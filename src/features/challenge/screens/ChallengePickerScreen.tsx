@@ -1,7 +1,12 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
 
 import { editorDraftAtom, patchDraftAtom } from "../../../atoms/editorAtoms";
 import { isProAtom } from "../../../atoms/storedStateAtoms";
@@ -10,6 +15,7 @@ import { ScreenLayout } from "../../../components/ScreenLayout";
 import { TileButton } from "../../../components/TileButton";
 import { isOptionLocked } from "../../../core/access/accessRules";
 import type { ScreenProps } from "../../../core/routes";
+import { useGoBack } from "../../../hooks/useGoBack";
 import { useLatestCallback } from "../../../hooks/useLatestCallback";
 import {
   CHALLENGE_TYPES,
@@ -25,6 +31,7 @@ export function ChallengePickerScreen({
   navigation,
 }: ScreenProps<"ChallengePicker">) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const isPro = useAtomValue(isProAtom);
   const draft = useAtomValue(editorDraftAtom);
   const patchDraft = useSetAtom(patchDraftAtom);
@@ -34,6 +41,23 @@ export function ChallengePickerScreen({
     difficulty: draft.difficulty,
   });
   const isLocked = isOptionLocked(option, isPro);
+
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [initialType] = useState(draft.challengeType);
+  const hasScrolledRef = useRef(false);
+
+  /** Opens the grid at the draft's challenge, below half of the previous row. */
+  const handleInitialCardLayout = useLatestCallback(
+    ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+      if (!hasScrolledRef.current) {
+        hasScrolledRef.current = true;
+        scrollViewRef.current?.scrollTo({
+          y: Math.max(0, layout.y - layout.height / 2),
+          animated: false,
+        });
+      }
+    },
+  );
 
   function highlightOption(nextOption: ChallengeOption) {
     setOption(nextOption);
@@ -56,7 +80,7 @@ export function ChallengePickerScreen({
   function handleConfirm() {
     chooseOption(option);
     if (!isLocked) {
-      navigation.goBack();
+      goBack();
     }
   }
 
@@ -107,7 +131,7 @@ export function ChallengePickerScreen({
 
   return (
     <ScreenLayout title={t("challenge.picker.title")} footer={footer}>
-      <ScrollView contentContainerStyle={styles.grid}>
+      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.grid}>
         {CHALLENGE_TYPES.map((challengeType) => (
           <ChallengeCard
             key={challengeType}
@@ -115,6 +139,11 @@ export function ChallengePickerScreen({
             difficulty={option.difficulty}
             isLocked={isOptionLocked({ ...option, challengeType }, isPro)}
             isSelected={challengeType === option.challengeType}
+            onLayout={
+              challengeType === initialType
+                ? handleInitialCardLayout
+                : undefined
+            }
             onSelect={handleCardSelect}
           />
         ))}
@@ -130,6 +159,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     rowGap: spacing.md,
     padding: spacing.lg,
+    paddingTop: spacing.xs,
   },
   footer: { gap: spacing.md },
   levels: { flexDirection: "row" },

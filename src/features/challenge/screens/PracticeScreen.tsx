@@ -10,6 +10,7 @@ import { TextButton } from "../../../components/TextButton";
 import { TileButton } from "../../../components/TileButton";
 import type { ScreenProps } from "../../../core/routes";
 import { SECOND_MS } from "../../../core/time/durations";
+import { useGoBack } from "../../../hooks/useGoBack";
 import { useServices } from "../../../hooks/useServices";
 import { ChallengeFrame } from "../components/ChallengeFrame";
 import { ChallengeHost } from "../components/ChallengeHost";
@@ -17,12 +18,12 @@ import { StatusPill } from "../components/StatusPill";
 import { getOptionName } from "../logic/optionText";
 
 export function PracticeScreen({
-  navigation,
   route: { params: option },
 }: ScreenProps<"Practice">) {
   const { t } = useTranslation();
   const { commands, dependencies } = useServices();
   const { clock } = dependencies;
+  const goBack = useGoBack();
   const isSessionOpen = useAtomValue(isSessionOpenAtom);
   const [startedAtMs, setStartedAtMs] = useState(() => clock.getNowMs());
   const [durationSec, setDurationSec] = useState<number | null>(null);
@@ -30,9 +31,9 @@ export function PracticeScreen({
   // A ring ends the practice run.
   useEffect(() => {
     if (isSessionOpen) {
-      navigation.goBack();
+      goBack();
     }
-  }, [isSessionOpen, navigation]);
+  }, [goBack, isSessionOpen]);
 
   function handleSolved() {
     setDurationSec(
@@ -52,7 +53,7 @@ export function PracticeScreen({
         <HeaderButton
           icon="close"
           label={t("challenge.practice.exit")}
-          onPress={navigation.goBack}
+          onPress={goBack}
         />
       }
       title={t(`challenges.${option.challengeType}.title`)}
@@ -68,7 +69,7 @@ export function PracticeScreen({
           title={t("challenge.practice.solvedIn", { durationSec })}
           message={getOptionName(option)}
         >
-          <TileButton label={t("common.done")} onPress={navigation.goBack} />
+          <TileButton label={t("common.done")} onPress={goBack} />
           <TextButton
             label={t("challenge.practice.playAgain")}
             onPress={handleRestart}

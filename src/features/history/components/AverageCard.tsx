@@ -17,7 +17,11 @@ export function AverageCard({ label, value }: AverageCardProps) {
       <Text variant="headlineMedium" maxFontSizeMultiplier={1.2}>
         {value}
       </Text>
-      <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
+      <Text
+        variant="bodyMedium"
+        maxFontSizeMultiplier={1.5}
+        style={{ color: colors.onSurfaceVariant }}
+      >
         {label}
       </Text>
     </View>

@@ -20,7 +20,7 @@ export function ChosenOptionCard({ option, onTry }: ChosenOptionCardProps) {
 
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
-      <ChallengeBadge challengeType={option.challengeType} size={48} />
+      <ChallengeBadge challengeType={option.challengeType} size={36} />
       <View style={styles.labels}>
         <Text variant="titleMedium" maxFontSizeMultiplier={1.3}>
           {getOptionName(option)}
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     borderRadius: radii.card,
   },
-  labels: { flex: 1, marginLeft: spacing.md },
+  labels: { flex: 1, marginLeft: spacing.sm },
 });

@@ -1,9 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StatusBar, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { Appbar, ThemeProvider } from "react-native-paper";
 
 import { HeaderButton } from "../../../components/HeaderButton";
+import { ScreenStatusBar } from "../../../components/ScreenStatusBar";
 import { dawnColors } from "../../../theme/palette";
 import { appThemes } from "../../../theme/theme";
 
@@ -14,11 +14,10 @@ interface PaywallAppbarProps {
 /** Continues the hero's sky, so it is dark in both themes. */
 export function PaywallAppbar({ onClose }: PaywallAppbarProps) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
 
   return (
     <ThemeProvider theme={appThemes.dark}>
-      {isFocused && <StatusBar barStyle="light-content" />}
+      <ScreenStatusBar />
       <Appbar.Header mode="small" style={styles.appbar}>
         <HeaderButton
           icon="close"

@@ -11,6 +11,7 @@ import { useServices } from "../../../hooks/useServices";
 import { useStoreRequest } from "../../../hooks/useStoreRequest";
 import type { StoreOutcome } from "../../../services/entitlementCommands";
 import { spacing } from "../../../theme/spacing";
+import { useAnnouncement } from "../../challenge/hooks/useAnnouncement";
 import { useProProduct } from "../hooks/useProProduct";
 import { WaitingIndicator } from "./WaitingIndicator";
 
@@ -82,14 +83,14 @@ export function PurchaseControls() {
   }
 
   const notice = getNotice();
+  const noticeMessage = notice === null ? "" : t(`purchase.outcome.${notice}`);
+  useAnnouncement(noticeMessage);
+
   return (
     <>
       {notice !== null && (
-        <View aria-live="polite" style={styles.notice}>
-          <NoticeBanner
-            {...NOTICE_STYLES[notice]}
-            message={t(`purchase.outcome.${notice}`)}
-          />
+        <View style={styles.notice}>
+          <NoticeBanner {...NOTICE_STYLES[notice]} message={noticeMessage} />
         </View>
       )}
       {renderMainControl()}

@@ -11,9 +11,11 @@ import { isProAtom } from "../../../atoms/storedStateAtoms";
 import { showToastAtom } from "../../../atoms/toastAtoms";
 import { ListGroup } from "../../../components/ListGroup";
 import { ListRow } from "../../../components/ListRow";
+import { ScreenFooter } from "../../../components/ScreenFooter";
 import { SectionHeading } from "../../../components/SectionHeading";
 import { TileButton } from "../../../components/TileButton";
 import type { ScreenProps } from "../../../core/routes";
+import { useGoBack } from "../../../hooks/useGoBack";
 import type { ChallengeOption } from "../../../models/Challenge";
 import { spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/theme";
@@ -35,12 +37,13 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const goBack = useGoBack();
   const patchDraft = useSetAtom(patchDraftAtom);
   const showToast = useSetAtom(showToastAtom);
   const isPro = useAtomValue(isProAtom);
   const [wasProOnEntry] = useState(isPro);
   const variant = isPro ? "owned" : "offer";
-  // A pending purchase can complete while Practice is on top, which `goBack` must not close.
+  // A pending purchase can complete while Practice is on top. The return then waits for the focus.
   const shouldReturn = isPro && !wasProOnEntry && isFocused;
 
   useEffect(() => {
@@ -49,9 +52,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
         patchDraft(option);
       }
       showToast({ message: t("purchase.outcome.purchased") });
-      navigation.goBack();
+      goBack();
     }
-  }, [navigation, option, patchDraft, shouldReturn, showToast, t]);
+  }, [goBack, option, patchDraft, shouldReturn, showToast, t]);
 
   function handleTry(practiceOption: ChallengeOption) {
     navigation.navigate("Practice", practiceOption);
@@ -64,7 +67,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
         { backgroundColor: colors.background, paddingBottom: insets.bottom },
       ]}
     >
-      <PaywallAppbar onClose={navigation.goBack} />
+      <PaywallAppbar onClose={goBack} />
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <PaywallHero variant={variant} />
         <View style={styles.details}>
@@ -93,17 +96,17 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
           )}
         </View>
       </ScrollView>
-      <View style={styles.footer}>
+      <ScreenFooter>
         {isPro ? (
           <TileButton
             label={t("common.done")}
-            style={styles.doneButton}
-            onPress={navigation.goBack}
+
+            onPress={goBack}
           />
         ) : (
           <PurchaseControls />
         )}
-      </View>
+      </ScreenFooter>
     </View>
   );
 }
@@ -114,13 +117,8 @@ const styles = StyleSheet.create({
   details: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
   },
   freeNote: { textAlign: "center" },
-  footer: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-  },
-  doneButton: { marginBottom: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StatusBar, StyleSheet, View } from "react-native";
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -34,6 +34,7 @@ export function DawnLayout({
         { backgroundColor: colors.background, paddingBottom: insets.bottom },
       ]}
     >
+      <StatusBar barStyle="light-content" />
       <View style={styles.sky}>
         <DawnScene
           sunSize={sunSize}

@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StatusBar, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 
 import { activeSessionAtom } from "../../../atoms/storedStateAtoms";
@@ -101,7 +101,6 @@ export function RingingOverlay({ children }: RingingOverlayProps) {
       </View>
       {isCovered && (
         <ThemeProvider theme={appThemes.dark}>
-          <StatusBar barStyle="light-content" />
           <View style={StyleSheet.absoluteFill}>{renderScreen()}</View>
         </ThemeProvider>
       )}

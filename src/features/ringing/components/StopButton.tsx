@@ -18,6 +18,7 @@ export function StopButton({ session }: StopButtonProps) {
     <TileButton
       isLarge
       tone="neutral"
+      icon={secondsLeft === null ? undefined : "bell-sleep"}
       label={t("ringing.stop")}
       caption={
         secondsLeft === null

@@ -9,7 +9,7 @@ export function OpenSourceScreen() {
   const { t } = useTranslation();
 
   return (
-    <ScrollPage title={t("settings.licenses.title")}>
+    <ScrollPage title={t("settings.licenses.shortTitle")}>
       {licenseGroups.map((group) => (
         <LicenseGroup key={group.title} {...group} />
       ))}

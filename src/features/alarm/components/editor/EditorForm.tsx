@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -11,6 +12,7 @@ import type { AppNavigation } from "../../../../core/routes";
 import { spacing } from "../../../../theme/spacing";
 import { getOptionName } from "../../../challenge/logic/optionText";
 import { getRingtoneTitle } from "../../logic/ringtoneTitle";
+import { PermissionBanner } from "../PermissionBanner";
 import { MoreOptions } from "./MoreOptions";
 import { NameField } from "./NameField";
 import { RepeatDayChips } from "./RepeatDayChips";
@@ -19,23 +21,50 @@ import { TimeWheel } from "./TimeWheel";
 
 interface EditorFormProps {
   alarmId: string;
+  isPermissionDenied: boolean;
+  isSaving: boolean;
 }
 
-export function EditorForm({ alarmId }: EditorFormProps) {
+export function EditorForm({
+  alarmId,
+  isPermissionDenied,
+  isSaving,
+}: EditorFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const draft = useAtomValue(editorDraftAtom);
   const patchDraft = useSetAtom(patchDraftAtom);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isExpandingRef = useRef(false);
+
+  // The permission banner is at the top.
+  useEffect(() => {
+    if (isPermissionDenied) {
+      scrollViewRef.current?.scrollTo({ y: 0 });
+    }
+  }, [isPermissionDenied]);
+
+  function handleContentSizeChange() {
+    if (isExpandingRef.current) {
+      isExpandingRef.current = false;
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.form}
+      onContentSizeChange={handleContentSizeChange}
     >
+      {isPermissionDenied && <PermissionBanner />}
       <TimeWheel
         hour={draft.hour}
         minute={draft.minute}
+        isDisabled={isSaving}
         onChange={(change) => patchDraft({ ...change, enabled: true })}
       />
       <ScheduleSummary alarmId={alarmId} draft={draft} />
@@ -67,7 +96,11 @@ export function EditorForm({ alarmId }: EditorFormProps) {
           onValueChange={(enabled) => patchDraft({ enabled })}
         />
       </ListGroup>
-      <MoreOptions draft={draft} onChange={patchDraft} />
+      <MoreOptions
+        draft={draft}
+        onChange={patchDraft}
+        onExpand={() => (isExpandingRef.current = true)}
+      />
     </ScrollView>
   );
 }

@@ -15,9 +15,10 @@ import { useAppTheme } from "../../../../theme/theme";
 interface MoreOptionsProps {
   draft: AlarmDraft;
   onChange(patch: Partial<AlarmDraft>): void;
+  onExpand(): void;
 }
 
-export function MoreOptions({ draft, onChange }: MoreOptionsProps) {
+export function MoreOptions({ draft, onChange, onExpand }: MoreOptionsProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { reminders, systemAlarms } = useServices().dependencies;
@@ -25,6 +26,13 @@ export function MoreOptions({ draft, onChange }: MoreOptionsProps) {
   const showError = useShowError();
   const [isExpanded, setIsExpanded] = useState(false);
   const showsSoundOptions = isExpanded && systemAlarms.supportsSoundOptions;
+
+  function handleToggle() {
+    setIsExpanded(!isExpanded);
+    if (!isExpanded) {
+      onExpand();
+    }
+  }
 
   /** Without its notification the check would ring with no warning, so it stays off. */
   async function setWakeUpCheck(wakeUpCheckEnabled: boolean) {
@@ -57,7 +65,7 @@ export function MoreOptions({ draft, onChange }: MoreOptionsProps) {
             color={colors.onSurfaceVariant}
           />
         }
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={handleToggle}
       />
       {isExpanded && (
         <SwitchRow

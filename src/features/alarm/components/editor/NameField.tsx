@@ -6,6 +6,7 @@ import { getNameLength, MAX_NAME_LENGTH } from "../../../../models/Alarm";
 import { fontFamilies } from "../../../../theme/fonts";
 import { spacing } from "../../../../theme/spacing";
 import { useAppTheme } from "../../../../theme/theme";
+import { useAnnouncement } from "../../../challenge/hooks/useAnnouncement";
 
 interface NameFieldProps {
   name: string;
@@ -16,6 +17,12 @@ interface NameFieldProps {
 export function NameField({ name, onChange }: NameFieldProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const errorMessage =
+    getNameLength(name.trim()) > MAX_NAME_LENGTH
+      ? t("errors.invalidDraft", { maxLength: MAX_NAME_LENGTH })
+      : "";
+
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>
@@ -35,13 +42,13 @@ export function NameField({ name, onChange }: NameFieldProps) {
           onChangeText={onChange}
         />
       </View>
-      {getNameLength(name.trim()) > MAX_NAME_LENGTH && (
+      {errorMessage !== "" && (
         <Text
           role="alert"
           variant="bodyMedium"
           style={[styles.error, { color: colors.error }]}
         >
-          {t("errors.invalidDraft", { maxLength: MAX_NAME_LENGTH })}
+          {errorMessage}
         </Text>
       )}
     </View>

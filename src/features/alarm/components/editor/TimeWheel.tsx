@@ -21,10 +21,16 @@ const HOURS_OF_PERIOD = Array.from({ length: 12 }, (_, hour) =>
 const MINUTES = Array.from({ length: 60 }, (_, minute) => padTwoDigits(minute));
 
 interface TimeWheelProps extends TimeOfDay {
+  isDisabled: boolean;
   onChange(change: Partial<TimeOfDay>): void;
 }
 
-export function TimeWheel({ hour, minute, onChange }: TimeWheelProps) {
+export function TimeWheel({
+  hour,
+  minute,
+  isDisabled,
+  onChange,
+}: TimeWheelProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const gradientId = useId();
@@ -42,6 +48,7 @@ export function TimeWheel({ hour, minute, onChange }: TimeWheelProps) {
         label={t("alarm.editor.hour")}
         items={hourItems}
         selectedIndex={hourIndex}
+        isDisabled={isDisabled}
         onSelect={(index) => onChange({ hour: hour - hourIndex + index })}
       />
       <Text aria-hidden allowFontScaling={false} variant="displaySmall">
@@ -51,6 +58,7 @@ export function TimeWheel({ hour, minute, onChange }: TimeWheelProps) {
         label={t("alarm.editor.minute")}
         items={MINUTES}
         selectedIndex={minute}
+        isDisabled={isDisabled}
         onSelect={(index) => onChange({ minute: index })}
       />
       {!uses24HourClock && (
@@ -59,6 +67,7 @@ export function TimeWheel({ hour, minute, onChange }: TimeWheelProps) {
           items={[t("time.am"), t("time.pm")]}
           selectedIndex={hour < 12 ? 0 : 1}
           fontSize={26}
+          isDisabled={isDisabled}
           onSelect={(index) => onChange({ hour: hourIndex + index * 12 })}
         />
       )}

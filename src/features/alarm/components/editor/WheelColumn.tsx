@@ -1,4 +1,4 @@
-import { memo, useRef } from "react";
+import { memo, useCallback, useEffect, useRef, useState } from "react";
 import {
   type AccessibilityActionEvent,
   type NativeScrollEvent,
@@ -42,6 +42,8 @@ interface WheelColumnProps {
   items: readonly string[];
   selectedIndex: number;
   fontSize?: number;
+  /** Also stops a momentum scroll on the selected item. */
+  isDisabled: boolean;
   onSelect(index: number): void;
 }
 
@@ -51,20 +53,31 @@ export function WheelColumn({
   items,
   selectedIndex,
   fontSize = 44,
+  isDisabled,
   onSelect,
 }: WheelColumnProps) {
   const { colors } = useAppTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const centeredIndexRef = useRef(selectedIndex);
+  const [initialOffset] = useState({
+    x: 0,
+    y: selectedIndex * WHEEL_ITEM_HEIGHT,
+  });
 
-  function centerItem(index: number) {
+  const centerItem = useCallback((index: number) => {
     centeredIndexRef.current = index;
     // An animated scroll would select each item that it passes.
     scrollViewRef.current?.scrollTo({
       y: index * WHEEL_ITEM_HEIGHT,
       animated: false,
     });
-  }
+  }, []);
+
+  useEffect(() => {
+    if (isDisabled) {
+      centerItem(selectedIndex);
+    }
+  }, [centerItem, isDisabled, selectedIndex]);
 
   const selectItem = useLatestCallback((index: number) => {
     centerItem(index);
@@ -78,7 +91,7 @@ export function WheelColumn({
       nativeEvent.contentOffset.y / WHEEL_ITEM_HEIGHT,
     );
     const index = Math.min(Math.max(nearestIndex, 0), items.length - 1);
-    if (index !== centeredIndexRef.current) {
+    if (!isDisabled && index !== centeredIndexRef.current) {
       centeredIndexRef.current = index;
       onSelect(index);
     }
@@ -104,7 +117,9 @@ export function WheelColumn({
       <ScrollView
         ref={scrollViewRef}
         importantForAccessibility="no-hide-descendants"
+        contentOffset={initialOffset}
         nestedScrollEnabled
+        scrollEnabled={!isDisabled}
         scrollsToTop={false}
         showsVerticalScrollIndicator={false}
         snapToInterval={WHEEL_ITEM_HEIGHT}

@@ -1,10 +1,11 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StatusBar, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { Appbar, ThemeProvider } from "react-native-paper";
 
 import { HeaderButton } from "../../../../components/HeaderButton";
 import { LarkMark } from "../../../../components/LarkMark";
+import { ScreenStatusBar } from "../../../../components/ScreenStatusBar";
 import type { AppNavigation } from "../../../../core/routes";
 import { dawnColors } from "../../../../theme/palette";
 import { spacing } from "../../../../theme/spacing";
@@ -14,11 +15,10 @@ import { appThemes } from "../../../../theme/theme";
 export function HomeAppbar() {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const isFocused = useIsFocused();
 
   return (
     <ThemeProvider theme={appThemes.dark}>
-      {isFocused && <StatusBar barStyle="light-content" />}
+      <ScreenStatusBar />
       <Appbar.Header mode="small" style={styles.appbar}>
         <LarkMark size={32} />
         <Appbar.Content

@@ -25,7 +25,11 @@ export function SkipLine({ alarm, nextRingLocalMs }: SkipLineProps) {
 
   return (
     <View style={[styles.line, { backgroundColor: colors.tertiaryContainer }]}>
-      <Text variant="bodyMedium" style={[styles.text, { color }]}>
+      <Text
+        variant="bodyMedium"
+        maxFontSizeMultiplier={1.5}
+        style={[styles.text, { color }]}
+      >
         {t("alarm.list.skipped", { date: formatLocalDate(nextRingLocalMs) })}
       </Text>
       <TextButton
