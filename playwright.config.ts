@@ -1,6 +1,7 @@
 import { defineConfig } from "@playwright/test";
 
 import { findChromium } from "./test/e2e/findChromium";
+import { REGULAR_VIEWPORT } from "./test/e2e/viewports";
 
 const port = Number(process.env.PREVIEW_PORT ?? 5199);
 
@@ -8,10 +9,12 @@ export default defineConfig({
   testDir: "__tests__/e2e",
   timeout: 180_000,
   expect: { timeout: 15_000 },
+  fullyParallel: true,
   reporter: "list",
   use: {
     baseURL: `http://localhost:${port}`,
-    viewport: { width: 390, height: 844 },
+    viewport: REGULAR_VIEWPORT,
+    actionTimeout: 60_000,
     hasTouch: true,
     locale: "en-GB",
     timezoneId: "Europe/London",

@@ -34,6 +34,11 @@ body {
   outline: none;
 }
 
+/* On a phone a smaller nested text does not make its line taller. */
+#phone span {
+  line-height: 1;
+}
+
 /* react-native-web ignores the wheel's snapToInterval. */
 #phone [role="slider"] > div {
   scroll-snap-type: y mandatory;

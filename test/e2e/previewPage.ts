@@ -6,18 +6,32 @@ import {
 } from "../../src/core/storage/storageFormat";
 import type { StoredState } from "../../src/models/StoredState";
 import { buildEntitlement } from "../builders";
+import { waitForPaint } from "./pageClock";
 
-/** Playwright's `test`, which also fails on an uncaught error or a console error in the page. */
+export const STORAGE_FAILURE_MESSAGE = "Simulated storage read failure";
+
+const EXPECTED_MESSAGES = [
+  // The load error scene throws this, and the app reports it.
+  STORAGE_FAILURE_MESSAGE,
+  // Reanimated notes in development that the scenes run with Reduce Motion.
+  "Reduced motion setting is enabled on this device",
+];
+
+/** Playwright's `test`, which also fails on an uncaught error, a console error or a console warning in the page. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
-    const errors: string[] = [];
-    page.on("pageerror", (error) => errors.push(String(error.stack)));
-    page.on(
-      "console",
-      (message) => message.type() === "error" && errors.push(message.text()),
-    );
+    const messages: string[] = [];
+    page.on("pageerror", (error) => messages.push(String(error.stack)));
+    page.on("console", (message) => {
+      if (["error", "warning"].includes(message.type())) {
+        messages.push(message.text());
+      }
+    });
     await runTest(page);
-    expect(errors).toEqual([]);
+    const unexpectedMessages = messages.filter(
+      (message) => !EXPECTED_MESSAGES.some((text) => message.includes(text)),
+    );
+    expect(unexpectedMessages).toEqual([]);
   },
 });
 
@@ -41,6 +55,17 @@ export async function openPreview(
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole("main").getByRole("button", { name, exact: true });
+}
+
+/** Taps the buttons with `names`, in order. */
+export async function tapButtons(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await getButton(page, name).tap();
+  }
+}
+
+export function tapRadio(page: Page, name: string) {
+  return page.getByRole("radio", { name, exact: true }).tap();
 }
 
 /** Clicks a control of the device panel without scrolling the phone out of view. */
@@ -69,8 +94,8 @@ export async function openPractice(
   await openPreview(page, { entitlement: buildEntitlement() }, seed);
   await getButton(page, "Create alarm").tap();
   await getButton(page, /^Challenge/).tap();
-  await page.getByRole("radio", { name: challengeTitle, exact: true }).tap();
-  await page.getByRole("radio", { name: levelName, exact: true }).tap();
+  await tapRadio(page, challengeTitle);
+  await tapRadio(page, levelName);
   await getButton(page, "Try").tap();
   await expect(page.getByRole("progressbar")).toBeVisible();
 }
@@ -81,4 +106,12 @@ export async function typePhrase(page: Page) {
     .textContent()) {
     await getButton(page, letter).tap();
   }
+}
+
+export async function setColorScheme(
+  page: Page,
+  colorScheme: "light" | "dark",
+) {
+  await page.emulateMedia({ colorScheme });
+  await waitForPaint(page);
 }
