@@ -50,6 +50,14 @@ it("averages only the last 14 wake-ups", async () => {
   expect(screen.getByText("3 min")).toBeVisible();
 });
 
+it("hides the screen behind its dialog from a screen reader", async () => {
+  await openMornings([buildWakeUp("a", "07:01:00")]);
+
+  await pressControl("Clear history");
+
+  expect(screen.queryByLabelText("Back")).toBeNull();
+});
+
 it("clears the sessions and keeps the alarms", async () => {
   const { storage } = await openMornings([buildWakeUp("a", "07:01:00")]);
   await pressControl("Clear history");
