@@ -5,6 +5,7 @@ import type {
 } from "../../src/core/platform/systemAlarms";
 import { START_TIME } from "../builders";
 import type { AlarmDevice, AlarmDeviceOptions } from "./AlarmDevice";
+import { buildLocalTimeEntry } from "./entryBuilders";
 
 /** Runs an `AlarmDevice` on Jest's fake timers, from Monday 06:00 in London, with the app open. */
 export class AlarmDeviceDriver<Device extends AlarmDevice = AlarmDevice> {
