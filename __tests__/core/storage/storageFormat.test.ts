@@ -69,3 +69,23 @@ it("turns crash reports off when the settings are unreadable", () => {
 
   expect(state.settings.crashReportsEnabled).toBe(false);
 });
+
+it("keeps the settings around an invalid test and wake-up check", () => {
+  const settings = formatOne["puzzlark:settings"].data;
+  const text = serializeValue({
+    ...settings,
+    pendingTest: 1,
+    wakeUpChecks: [{}, ...settings.wakeUpChecks],
+  });
+
+  const { state } = parseStorage({
+    ...STORED_VALUES,
+    "puzzlark:settings": text,
+  });
+
+  expect(state.settings).toEqual({
+    ...settings,
+    pendingTest: null,
+    hasUnreadableData: true,
+  });
+});

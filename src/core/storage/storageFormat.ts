@@ -2,8 +2,13 @@ import * as v from "valibot";
 
 import { alarmSchema } from "../../models/Alarm";
 import { entitlementSchema } from "../../models/Entitlement";
+import { wakeUpCheckSchema } from "../../models/OneOffRing";
 import { ringSessionSchema } from "../../models/RingSession";
-import { INITIAL_SETTINGS, settingsSchema } from "../../models/Settings";
+import {
+  INITIAL_SETTINGS,
+  type Settings,
+  settingsSchema,
+} from "../../models/Settings";
 import type { StoredState } from "../../models/StoredState";
 
 export const STORAGE_KEY_BY_FIELD: Record<keyof StoredState, string> = {
@@ -20,6 +25,13 @@ const envelopeSchema = v.pipe(
   v.parseJson(),
   v.object({ formatVersion: v.literal(FORMAT_VERSION), data: v.unknown() }),
 );
+
+const rawRecordsSchema = v.array(v.unknown());
+const settingsWithRawRingsSchema = v.object({
+  ...settingsSchema.entries,
+  pendingTest: v.optional(v.unknown()),
+  wakeUpChecks: v.optional(rawRecordsSchema, []),
+});
 
 interface ParsedStorage {
   state: StoredState;
@@ -63,21 +75,49 @@ export function parseStorage(
   function parseRecords<Output>(
     field: keyof StoredState,
     schema: v.GenericSchema<unknown, Output>,
+    records: unknown[] | null,
   ): Output[] {
-    const records = parseField(field, v.array(v.unknown())) ?? [];
-    return records.flatMap(
+    return (records ?? []).flatMap(
       (record) => parseOrFlag(field, schema, record) ?? [],
     );
   }
 
-  const alarms = parseRecords("alarms", alarmSchema);
-  const ringSessions = parseRecords("ringSessions", ringSessionSchema);
+  function parseSettings(): Settings {
+    const fields = parseField("settings", settingsWithRawRingsSchema);
+    if (fields === null) {
+      // Unreadable settings may have had crash reports turned off.
+      return {
+        ...INITIAL_SETTINGS,
+        crashReportsEnabled: !unreadableFields.has("settings"),
+      };
+    }
+    return {
+      ...fields,
+      pendingTest: parseOrFlag(
+        "settings",
+        settingsSchema.entries.pendingTest,
+        fields.pendingTest,
+      ),
+      wakeUpChecks: parseRecords(
+        "settings",
+        wakeUpCheckSchema,
+        fields.wakeUpChecks,
+      ),
+    };
+  }
+
+  const alarms = parseRecords(
+    "alarms",
+    alarmSchema,
+    parseField("alarms", rawRecordsSchema),
+  );
+  const ringSessions = parseRecords(
+    "ringSessions",
+    ringSessionSchema,
+    parseField("ringSessions", rawRecordsSchema),
+  );
   const entitlement = parseField("entitlement", v.nullable(entitlementSchema));
-  const settings = parseField("settings", settingsSchema) ?? {
-    ...INITIAL_SETTINGS,
-    // Unreadable settings may have had crash reports turned off.
-    crashReportsEnabled: !unreadableFields.has("settings"),
-  };
+  const settings = parseSettings();
   const hasUnreadableData =
     settings.hasUnreadableData || unreadableFields.size > 0;
 
