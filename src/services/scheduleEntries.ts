@@ -7,10 +7,13 @@ import type {
 } from "../core/platform/systemAlarms";
 import type { Reminder } from "../core/platform/types";
 import { getNextRingtoneId, getPromptTimeMs } from "../core/ringing/ringSource";
+import { listOpenSessions } from "../core/ringing/sessionQueue";
+import { getSubstituteFireTimeMs } from "../core/ringing/substituteOccurrences";
 import { getRingtone } from "../core/ringtones";
 import type { Alarm } from "../models/Alarm";
 import type { OneOffRing } from "../models/OneOffRing";
 import type { StoredState } from "../models/StoredState";
+import { toIsoString } from "../models/timestamp";
 
 function getSharedFields(source: Alarm | OneOffRing, ringtoneId: string) {
   return {
@@ -42,13 +45,25 @@ function toInstantEntry(ring: OneOffRing): InstantEntry {
   };
 }
 
-export function listScheduleEntries({
-  alarms,
-  settings,
-}: StoredState): ScheduleEntry[] {
-  const { pendingTest, wakeUpChecks } = settings;
+function listSubstituteRings(state: StoredState): OneOffRing[] {
+  return listOpenSessions(state).flatMap((session) => {
+    const fireAtMs = getSubstituteFireTimeMs(session);
+    return fireAtMs === null
+      ? []
+      : {
+          ...session,
+          fireAt: toIsoString(fireAtMs),
+          vibrationEnabled: true,
+          gradualVolumeEnabled: false,
+        };
+  });
+}
+
+export function listScheduleEntries(state: StoredState): ScheduleEntry[] {
+  const { pendingTest, wakeUpChecks } = state.settings;
   return [
-    ...alarms.filter((alarm) => alarm.enabled).map(toLocalTimeEntry),
+    ...state.alarms.filter((alarm) => alarm.enabled).map(toLocalTimeEntry),
+    ...listSubstituteRings(state).map(toInstantEntry),
     ...wakeUpChecks.map(toInstantEntry),
     ...(pendingTest === null ? [] : [toInstantEntry(pendingTest)]),
   ];

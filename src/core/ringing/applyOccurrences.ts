@@ -13,6 +13,7 @@ import { MAX_DELIVERY_DELAY_MS } from "./limits";
 import { markMissedOccurrences } from "./missedOccurrences";
 import type { RingEvent } from "./ringSessionReducer";
 import { applyRingEvent, listOpenSessions } from "./sessionQueue";
+import { substituteLostOccurrences } from "./substituteOccurrences";
 import {
   applyUnrecordedDismissals,
   clampAccountedTimes,
@@ -44,7 +45,7 @@ function applyOpenOccurrences(
       continue;
     }
     let session = listOpenSessions(nextState).find(
-      (open) => open.alarmId === alarmId,
+      (open) => open.alarmId === alarmId || open.id === alarmId,
     );
     if (session === undefined) {
       session = createRingSession(nextState, occurrence, random);
@@ -122,6 +123,7 @@ export function applyOccurrences(
     applyUnrecordedDismissals,
     markMissedOccurrences,
     applyOpenOccurrences,
+    substituteLostOccurrences,
     removeFinishedOneOffRings,
   ].reduce(
     (current, applyStep) => applyStep(current, occurrences, context),
