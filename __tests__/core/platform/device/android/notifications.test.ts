@@ -56,7 +56,7 @@ describe("notifee triggers", () => {
   it("escapes HTML in the title", async () => {
     await replaceSchedule([buildLocalTimeEntry({ name: "<b>R&D" })]);
 
-    expect(listTriggers()[0].notification.title).toBe("&#60;b&#62;R&#38;D");
+    expect(listTriggers()[0].notification.title).toBe("&lt;b&gt;R&amp;D");
   });
 
   it("restores the trigger of an alarm that is deleted and restored", async () => {

@@ -12,6 +12,7 @@ import type {
 
 import { i18n } from "../../../i18n";
 import { MUTE_DURATION_MS } from "../../../ringing/limits";
+import { escapeHtml } from "../escapeHtml";
 
 export type AlarmNotifee = Pick<
   typeof notifee,
@@ -37,11 +38,6 @@ const ALERT_CHANNEL_ID = "alarm_alert";
 const STOP_ACTION_ID = "stop";
 /** notifee launches the main activity for this action id. */
 const OPEN_APP_ACTION_ID = "default";
-
-/** notifee parses a title as HTML. */
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 export function createAlarmNotification(alarmName: string): Notification {
   return {
