@@ -228,3 +228,22 @@ describe("overlapping alarms", () => {
     });
   });
 });
+
+it.each([
+  ["storage", "setMany"],
+  ["reminders", "replaceReminders"],
+])(
+  "mutes on Stop while %s.%s never settles",
+  async (dependencyName, methodName) => {
+    const app = await launchRinging();
+    jest
+      .spyOn(app.phone[dependencyName], methodName)
+      .mockReturnValue(new Promise(() => {}));
+
+    void app.commands.syncState();
+    void app.commands.pauseRinging();
+    await app.advanceBy(0);
+
+    expect(app.phone.scheduler.isAudible()).toBe(false);
+  },
+);

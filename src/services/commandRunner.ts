@@ -92,15 +92,20 @@ export function createCommandRunner(
     await tryStep(system.reconcileDismissals);
     await tryStep(system.reconcileSound);
     if (isLoaded) {
-      await tryStep(system.reconcileReminders);
+      // No ring depends on a reminder, so the queue does not wait for it.
+      void tryStep(system.reconcileReminders).then(scheduleNextSync);
     }
     await writeState();
   }
 
+  function getActiveDeadlineMs(): number | null {
+    const session = store.get(activeSessionAtom);
+    return session && getMuteDeadlineMs(session);
+  }
+
   function scheduleNextSync() {
     clearTimeout(syncTimer);
-    const session = store.get(activeSessionAtom);
-    const muteDeadlineMs = (session && getMuteDeadlineMs(session)) ?? Infinity;
+    const muteDeadlineMs = getActiveDeadlineMs() ?? Infinity;
     const delayMs = Math.min(
       muteDeadlineMs - clock.getNowMs(),
       hasFailedStep ? RETRY_DELAY_MS : Infinity,
@@ -156,6 +161,10 @@ export function createCommandRunner(
     return enqueueCommand(async () => {
       await refreshSessions();
       applyUpdate(update);
+      // A mute does not wait for a slow write.
+      if (getActiveDeadlineMs() !== null) {
+        await tryStep(system.reconcileSound);
+      }
       await writeState();
       await reconcileSystem();
     });

@@ -41,12 +41,8 @@ export function createSystemReconciler(
   async function readSystemSettings() {
     store.set(uses24HourClockAtom, clock.uses24HourClock());
     store.set(clockRevisionAtom, (revision) => revision + 1);
-    const [permissionStatus, deliveryChecks] = await Promise.all([
-      systemAlarms.getPermissionStatus(),
-      systemAlarms.listDeliveryChecks(),
-    ]);
-    store.set(permissionStatusAtom, permissionStatus);
-    store.set(deliveryChecksAtom, deliveryChecks);
+    store.set(permissionStatusAtom, await systemAlarms.getPermissionStatus());
+    store.set(deliveryChecksAtom, await systemAlarms.listDeliveryChecks());
   }
 
   async function reconcileDismissals() {

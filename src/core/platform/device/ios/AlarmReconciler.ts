@@ -185,9 +185,10 @@ export class AlarmReconciler {
       getNextCheckMs(state, schedulePlan, this.refireAtMs, nowMs) -
         this.options.clock.getNowMs(),
     );
+    // The alarms are scheduled by now, so a widget failure must not reject the call.
     await this.writeWidgetSnapshot(
       isAuthorized ? schedulePlan.widgetSnapshotJson : EMPTY_LIST_JSON,
-    );
+    ).catch(reportError);
     await this.setIdleTimerDisabled(state.openOccurrences.length > 0);
     return { state, schedulePlan, refusedIds };
   }
