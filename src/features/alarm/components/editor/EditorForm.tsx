@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -25,85 +25,80 @@ interface EditorFormProps {
   isSaving: boolean;
 }
 
-export function EditorForm({
-  alarmId,
-  isPermissionDenied,
-  isSaving,
-}: EditorFormProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation<AppNavigation>();
-  const draft = useAtomValue(editorDraftAtom);
-  const patchDraft = useSetAtom(patchDraftAtom);
-  const scrollViewRef = useRef<ScrollView>(null);
-  const isExpandingRef = useRef(false);
+export const EditorForm = memo(
+  ({ alarmId, isPermissionDenied, isSaving }: EditorFormProps) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation<AppNavigation>();
+    const draft = useAtomValue(editorDraftAtom);
+    const patchDraft = useSetAtom(patchDraftAtom);
+    const scrollViewRef = useRef<ScrollView>(null);
+    const isExpandingRef = useRef(false);
 
-  // The permission banner is at the top.
-  useEffect(() => {
-    if (isPermissionDenied) {
-      scrollViewRef.current?.scrollTo({ y: 0 });
+    // The permission banner is at the top.
+    useEffect(() => {
+      if (isPermissionDenied) {
+        scrollViewRef.current?.scrollTo({ y: 0 });
+      }
+    }, [isPermissionDenied]);
+
+    function handleContentSizeChange() {
+      if (isExpandingRef.current) {
+        isExpandingRef.current = false;
+        scrollViewRef.current?.scrollToEnd();
+      }
     }
-  }, [isPermissionDenied]);
 
-  function handleContentSizeChange() {
-    if (isExpandingRef.current) {
-      isExpandingRef.current = false;
-      scrollViewRef.current?.scrollToEnd();
-    }
-  }
-
-  return (
-    <ScrollView
-      ref={scrollViewRef}
-      automaticallyAdjustKeyboardInsets
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.form}
-      onContentSizeChange={handleContentSizeChange}
-    >
-      {isPermissionDenied && <PermissionBanner />}
-      <TimeWheel
-        hour={draft.hour}
-        minute={draft.minute}
-        isDisabled={isSaving}
-        onChange={(change) => patchDraft({ ...change, enabled: true })}
-      />
-      <ScheduleSummary alarmId={alarmId} draft={draft} />
-      <RepeatDayChips
-        repeatDays={draft.repeatDays}
-        onChange={(repeatDays) => patchDraft({ repeatDays })}
-      />
-      <ListGroup>
-        <NameField
-          name={draft.name}
-          onChange={(name) => patchDraft({ name })}
+    return (
+      <ScrollView
+        ref={scrollViewRef}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.form}
+        onContentSizeChange={handleContentSizeChange}
+      >
+        {isPermissionDenied && <PermissionBanner />}
+        <TimeWheel
+          hour={draft.hour}
+          minute={draft.minute}
+          isDisabled={isSaving}
+          onChange={(change) => patchDraft({ ...change, enabled: true })}
         />
-        <ListRow
-          icon="puzzle-outline"
-          title={t("alarm.editor.challenge")}
-          description={getOptionName(draft)}
-          onPress={() => navigation.navigate("ChallengePicker")}
+        <ScheduleSummary alarmId={alarmId} draft={draft} />
+        <RepeatDayChips repeatDays={draft.repeatDays} onChange={patchDraft} />
+        <ListGroup>
+          <NameField
+            name={draft.name}
+            onChange={(name) => patchDraft({ name })}
+          />
+          <ListRow
+            icon="puzzle-outline"
+            title={t("alarm.editor.challenge")}
+            description={getOptionName(draft)}
+            onPress={() => navigation.navigate("ChallengePicker")}
+          />
+          <ListRow
+            icon="music-note-outline"
+            title={t("alarm.editor.ringtone")}
+            description={getRingtoneTitle(draft.ringtoneId)}
+            onPress={() => navigation.navigate("RingtonePicker")}
+          />
+          <SwitchRow
+            icon="alarm"
+            title={t("alarm.editor.enabled")}
+            value={draft.enabled}
+            onValueChange={(enabled) => patchDraft({ enabled })}
+          />
+        </ListGroup>
+        <MoreOptions
+          draft={draft}
+          onChange={patchDraft}
+          onExpand={() => (isExpandingRef.current = true)}
         />
-        <ListRow
-          icon="music-note-outline"
-          title={t("alarm.editor.ringtone")}
-          description={getRingtoneTitle(draft.ringtoneId)}
-          onPress={() => navigation.navigate("RingtonePicker")}
-        />
-        <SwitchRow
-          icon="alarm"
-          title={t("alarm.editor.enabled")}
-          value={draft.enabled}
-          onValueChange={(enabled) => patchDraft({ enabled })}
-        />
-      </ListGroup>
-      <MoreOptions
-        draft={draft}
-        onChange={patchDraft}
-        onExpand={() => (isExpandingRef.current = true)}
-      />
-    </ScrollView>
-  );
-}
+      </ScrollView>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   form: {
