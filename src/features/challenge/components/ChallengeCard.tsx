@@ -65,14 +65,14 @@ export const ChallengeCard = memo(
         <View style={styles.labels}>
           <Text
             variant="titleMedium"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
             style={{ color: titleColor }}
           >
             {title}
           </Text>
           <Text
             variant="bodySmall"
-            maxFontSizeMultiplier={1.6}
+            maxFontSizeMultiplier={1.4}
             style={{ color: isSelected ? titleColor : colors.onSurfaceVariant }}
           >
             {goal}

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/theme";
-import { useAnnouncement } from "../hooks/useAnnouncement";
 
 interface ChallengeMessageProps {
   message: string;

@@ -7,11 +7,11 @@ import { isPurchasePendingAtom } from "../../../atoms/purchaseAtoms";
 import { NoticeBanner } from "../../../components/NoticeBanner";
 import { TextButton } from "../../../components/TextButton";
 import { TileButton } from "../../../components/TileButton";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useServices } from "../../../hooks/useServices";
 import { useStoreRequest } from "../../../hooks/useStoreRequest";
 import type { StoreOutcome } from "../../../services/entitlementCommands";
 import { spacing } from "../../../theme/spacing";
-import { useAnnouncement } from "../../challenge/hooks/useAnnouncement";
 import { useProProduct } from "../hooks/useProProduct";
 import { WaitingIndicator } from "./WaitingIndicator";
 

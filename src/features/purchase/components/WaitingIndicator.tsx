@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { radii, spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/theme";
 
@@ -12,11 +13,13 @@ interface WaitingIndicatorProps {
 export function WaitingIndicator({ label }: WaitingIndicatorProps) {
   const { colors } = useAppTheme();
 
+  useAnnouncement(label);
+
   return (
     <View
       accessible
       role="status"
-      aria-live="polite"
+
       style={[styles.indicator, { backgroundColor: colors.surfaceVariant }]}
     >
       <ActivityIndicator aria-hidden color={colors.primary} />

@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
 
+import { useAnnouncement } from "../../../../hooks/useAnnouncement";
 import { getNameLength, MAX_NAME_LENGTH } from "../../../../models/Alarm";
 import { fontFamilies } from "../../../../theme/fonts";
 import { spacing } from "../../../../theme/spacing";
 import { useAppTheme } from "../../../../theme/theme";
-import { useAnnouncement } from "../../../challenge/hooks/useAnnouncement";
 
 interface NameFieldProps {
   name: string;

@@ -73,7 +73,7 @@ export const AlarmRow = memo(
               onPress={() => actions.openEditor(alarm)}
             >
               <View style={styles.lines}>
-                <View style={styles.line}>
+                <View style={[styles.line, styles.timeLine]}>
                   <ClockText
                     hour={alarm.hour}
                     minute={alarm.minute}
@@ -99,6 +99,7 @@ export const AlarmRow = memo(
                     <Text
                       variant="titleSmall"
                       numberOfLines={2}
+                      maxFontSizeMultiplier={1.5}
                       style={
                         !alarm.enabled && { color: colors.onSurfaceVariant }
                       }
@@ -107,6 +108,7 @@ export const AlarmRow = memo(
                     </Text>
                     <Text
                       variant="bodyMedium"
+                      maxFontSizeMultiplier={1.5}
                       style={{ color: colors.onSurfaceVariant }}
                     >
                       {days}
@@ -154,9 +156,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  timeLine: { flexWrap: "wrap" },
   labels: { flex: 1 },
   dimmed: { opacity: 0.45 },
+  // At a large font scale "Skip next" wraps, so the time keeps its width.
   controls: {
+    maxWidth: 94,
     alignItems: "flex-end",
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,

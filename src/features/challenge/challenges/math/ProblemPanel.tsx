@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
+import { useAnnouncement } from "../../../../hooks/useAnnouncement";
 import { spacing } from "../../../../theme/spacing";
 import { useAppTheme } from "../../../../theme/theme";
 import { ScaleIn } from "../../components/ScaleIn";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { AnswerField } from "./AnswerField";
 import type { MathState } from "./mathRules";
 import { ProblemTiles } from "./ProblemTiles";

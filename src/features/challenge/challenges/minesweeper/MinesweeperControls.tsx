@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
 
 import { PressableTile } from "../../../../components/PressableTile";
+import { useAnnouncement } from "../../../../hooks/useAnnouncement";
 import { hues } from "../../../../theme/palette";
 import { spacing } from "../../../../theme/spacing";
 import { getNeutralHue, useAppTheme } from "../../../../theme/theme";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { getMoveAnnouncement } from "./minesweeperLabels";
 import {
   countCells,

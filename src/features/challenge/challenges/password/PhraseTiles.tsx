@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
+import { useAnnouncement } from "../../../../hooks/useAnnouncement";
 import { spacing } from "../../../../theme/spacing";
 import { BoardArea } from "../../components/BoardArea";
 import { ChallengeMessage } from "../../components/ChallengeMessage";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useErrorFlash } from "../../hooks/useErrorFlash";
 import { useErrorShake } from "../../hooks/useErrorShake";
 import { type LetterStatus, LetterTile } from "./LetterTile";

@@ -5,11 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
 
 import { MessagePanel } from "../../../../components/MessagePanel";
+import { useAnnouncement } from "../../../../hooks/useAnnouncement";
 import { spacing } from "../../../../theme/spacing";
 import { useAppTheme } from "../../../../theme/theme";
 import { BoardArea } from "../../components/BoardArea";
 import type { ChallengeViewProps } from "../../contract";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { ProgressRing } from "./ProgressRing";
 import type { ShakeAction, ShakeState } from "./shakeRules";
 import { ShakingPhone } from "./ShakingPhone";

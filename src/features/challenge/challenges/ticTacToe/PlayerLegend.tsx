@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
+import { useAnnouncement } from "../../../../hooks/useAnnouncement";
 import { radii, spacing } from "../../../../theme/spacing";
 import { useAppTheme } from "../../../../theme/theme";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { getCellNumbers } from "../../logic/cellNumbers";
 import { MarkTile } from "./MarkTile";
 import { SIDE_LENGTH } from "./ticTacToeBoard";
