@@ -49,7 +49,9 @@ export function DevicePanel({ phone }: DevicePanelProps) {
         <button
           disabled={nextFireAtMs === null}
           onClick={() =>
-            changePhone(() => phone.advanceClockTo(nextFireAtMs ?? nowMs))
+            changePhone(() =>
+              phone.advanceClockTo(scheduler.getNextFireAtMs() ?? nowMs),
+            )
           }
         >
           Advance to next alarm

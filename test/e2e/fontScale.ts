@@ -9,7 +9,8 @@ function createFontScaleCss(fontScale: number): string {
     const fiberKey = Object.keys(element).find((key) =>
       key.startsWith("__reactFiber$"),
     );
-    let fiber = element[fiberKey].return;
+    // Paper adds its ripple elements outside React.
+    let fiber = fiberKey === undefined ? null : element[fiberKey].return;
     while (fiber !== null && typeof fiber.type !== "string") {
       if (["Text", "TextInput"].includes(fiber.type?.displayName)) {
         return fiber.memoizedProps;

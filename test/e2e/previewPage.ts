@@ -76,7 +76,7 @@ export async function clickPanelControl(
 ) {
   await page
     .getByRole("complementary")
-    .getByRole(role, { name })
+    .getByRole(role, { name, disabled: false })
     .dispatchEvent("click");
 }
 

@@ -103,9 +103,10 @@ export const noticeSequence: SceneSequence = {
           alarms: [
             buildSceneAlarm({
               name: "Take the children to the swimming lesson",
+              hour: 10,
               repeatDays: EVERY_DAY,
               challengeType: "sudoku",
-              missedLocalMs: Date.parse("2027-01-11T06:30Z"),
+              missedLocalMs: Date.parse("2027-01-11T10:30Z"),
             }),
             buildSceneAlarm({ id: "unreadable", hour: 99 }),
           ],
