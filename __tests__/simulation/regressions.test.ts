@@ -120,6 +120,21 @@ describe.each(PLATFORM_NAMES)("on %s", (platformName) => {
     );
   });
 
+  it("a kill between storing a solve and dismissing it does not move the wake-up check", async () => {
+    const { phone } = await runSteps({ platformName }, [
+      ["createAlarm", { wakeUpCheckEnabled: true }],
+      WAIT_FOR_RING,
+      ["moveClock", -20 * MINUTE_MS],
+      ["killAfterCalls", platformName === "android" ? 2 : 4],
+      ["completeChallenge"],
+      ["openApp"],
+    ]);
+
+    expect(phone.platform.getNextSystemAlarmMs()).toBe(
+      Date.parse("2027-01-11T06:47:00Z"),
+    );
+  });
+
   it("a solve that storage missed gets its wake-up check, not that of an absorbed occurrence", async () => {
     const { phone } = await runSteps({ platformName }, [
       ["createAlarm", { repeatDays: EVERY_DAY, wakeUpCheckEnabled: true }],

@@ -16,7 +16,7 @@ const WIDGET_EXCEPTIONS: ExceptionName[] = [
   "killBeforeNativeCall",
 ];
 
-function formatTime(timestampMs = Infinity): string {
+function formatTimestamp(timestampMs = Infinity): string {
   return timestampMs === Infinity
     ? "none"
     : new Date(timestampMs).toISOString();
@@ -30,7 +30,7 @@ function assertSameTime(
   if (actualMs !== expectedMs) {
     throw new Violation(
       "agreement",
-      `${subject} is ${formatTime(actualMs)} instead of ${formatTime(expectedMs)}`,
+      `${subject} is ${formatTimestamp(actualMs)} instead of ${formatTimestamp(expectedMs)}`,
     );
   }
 }
@@ -68,7 +68,7 @@ export function checkWidget(simulation: Simulation): ExceptionName | null {
   if (exception === undefined) {
     throw new Violation(
       "agreement",
-      `the widget shows "${name}" at ${nextFireAt} instead of ${formatTime(expectedMs)}`,
+      `the widget shows "${name}" at ${nextFireAt} instead of ${formatTimestamp(expectedMs)}`,
     );
   }
   return exception;

@@ -1,7 +1,7 @@
 import type { Counters } from "../Counters";
 import type { ExceptionName } from "../exceptions";
+import { getWeekdayKey, listFixedWeekdayKeys } from "./fixedWeekdays";
 import {
-  findAlarmOccurrence,
   listNextOccurrences,
   MAX_DELAY_MS,
   MAX_SKEW_MS,
@@ -24,11 +24,7 @@ export interface ModelRing extends ModelOccurrence {
   earlierOccurrenceIds: string[];
 }
 
-function getWeekdayKey(alarmId: string, localMs: number): string {
-  return `${alarmId}:${new Date(localMs).getUTCDay()}`;
-}
-
-/** The oracle: what must ring, derived only from the steps that were run. */
+/** The oracle: what must ring, derived from the steps that were run. */
 export class AlarmModel {
   schedule: Schedule = { alarms: [], oneOffs: [] };
   /** Schedules that the system may hold instead, until the app next syncs with loaded storage. */
@@ -203,30 +199,17 @@ export class AlarmModel {
     }
   }
 
-  /** Notes each weekday whose next date is skipped or has already rung. */
   trackFixedWeekdays(nowMs: number, isReplacement: boolean) {
     if (isReplacement) {
       this.fixedWeekdayKeys.clear();
     }
+    const hasFired = ({ occurrenceId, sourceId }: ModelOccurrence) =>
+      this.endTimesMs.has(occurrenceId) ||
+      this.rings.get(sourceId)?.occurrenceId === occurrenceId;
     for (const alarm of this.listSchedules().flatMap(({ alarms }) => alarms)) {
-      const { id, skippedLocalMs } = alarm;
-      const next = findAlarmOccurrence(alarm, nowMs, this.calendar);
-      const secondNext = findAlarmOccurrence(
-        alarm,
-        next.fireAtMs,
-        this.calendar,
+      listFixedWeekdayKeys(alarm, nowMs, this.calendar, hasFired).forEach(
+        (weekdayKey) => this.fixedWeekdayKeys.add(weekdayKey),
       );
-      for (const { occurrenceId, scheduledMs } of [next, secondNext]) {
-        if (
-          this.endTimesMs.has(occurrenceId) ||
-          this.rings.get(id)?.occurrenceId === occurrenceId
-        ) {
-          this.fixedWeekdayKeys.add(getWeekdayKey(id, scheduledMs));
-        }
-      }
-      if (skippedLocalMs > next.scheduledMs - DAY_MS) {
-        this.fixedWeekdayKeys.add(getWeekdayKey(id, skippedLocalMs));
-      }
     }
   }
 

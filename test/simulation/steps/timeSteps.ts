@@ -37,24 +37,24 @@ async function answerPrompt(simulation: Simulation, responseTimeMs: number) {
 }
 
 /**
- * An ordinary day: solves what is ringing, leaves the app in `appState` and waits for the next ring.
+ * An ordinary day: solves what is ringing, leaves the app in `processState` and waits for the next ring.
  * A user who stays in the app confirms its wake-up check.
  */
-async function solveAndWait(simulation: Simulation, appState: string) {
+async function solveAndWait(simulation: Simulation, processState: string) {
   while (simulation.model.rings.size > 0) {
     await simulation.reopenApp();
     await solveAllSessions(simulation);
   }
-  if (appState === "foreground" && isPromptPending(simulation)) {
+  if (processState === "foreground" && isPromptPending(simulation)) {
     await answerPrompt(simulation, SECOND_MS);
     return;
   }
   if (getDueDelayMs(simulation) === Infinity) {
     return;
   }
-  if (appState === "killed") {
+  if (processState === "killed") {
     simulation.phone.terminateApp();
-  } else if (appState === "background") {
+  } else if (processState === "background") {
     await simulation.leaveApp();
   }
   await simulation.advanceTime(getDueDelayMs(simulation));
@@ -92,9 +92,9 @@ export const TIME_STEPS: Record<string, StepDefinition> = {
       minLength: 1,
       maxLength: 8,
     }),
-    async runStep(simulation, appStates) {
-      for (const appState of appStates) {
-        await solveAndWait(simulation, appState);
+    async runStep(simulation, processStates) {
+      for (const processState of processStates) {
+        await solveAndWait(simulation, processState);
       }
     },
   },
