@@ -9,7 +9,7 @@ function incrementCount(counts: Counts, name: string) {
 /** Records how much a batch of runs has exercised, and how much of it was waived. */
 export class Counters {
   runCount = 0;
-  /** The occurrences that had to ring, with no exception. */
+  /** The occurrences that had to ring, because no exception made them optional. */
   occurrenceCount = 0;
   readonly steps: Counts = {};
   readonly events: Counts = {};

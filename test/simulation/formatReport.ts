@@ -17,7 +17,7 @@ function formatCounts(counts: Record<string, number>): string[] {
 export function formatCounters(counters: Counters): string {
   return [
     formatRow("runs", counters.runCount),
-    formatRow("occurrences with no exception", counters.occurrenceCount),
+    formatRow("occurrences that had to ring", counters.occurrenceCount),
     ...formatCounts(counters.events),
     "Steps",
     ...formatCounts(counters.steps),
