@@ -24,6 +24,20 @@ describe("on Android", () => {
     );
   });
 
+  it("a clock that repeats an instant does not reuse a trigger id", async () => {
+    const { phone } = await runSteps(options, [
+      CREATE_DAILY_ALARM,
+      ["solveAndWait", ["killed"]],
+      ["completeChallenge"],
+      ["moveClock", -4 * HOUR_MS],
+      ["solveAndWait", ["killed"]],
+    ]);
+
+    expect([...phone.device.notifee.storedTriggers.keys()]).toContainEqual(
+      expect.stringContaining("alarm-1"),
+    );
+  });
+
   it("a ring that a launch schedules late opens its session without a change event", async () => {
     const simulation = await runSteps(options, [
       ["setEventDelivery", "lost"],

@@ -1,3 +1,4 @@
+import { createUuid } from "../../../createUuid";
 import { createSerialQueue } from "../../../serialQueue";
 import type { AlarmStatus } from "../../native/NativeAndroidAlarms";
 import type { AlarmAdapterOptions } from "../alarmAdapterOptions";
@@ -78,7 +79,6 @@ export function createTriggerScheduler(
 ): TriggerScheduler {
   const enqueueTask = createSerialQueue();
   let appliedPlanJson: string | null = null;
-  let createdTriggerCount = 0;
 
   async function listStoredTriggers(): Promise<StoredTrigger[]> {
     const triggerNotifications = await notifee.getTriggerNotifications();
@@ -94,17 +94,15 @@ export function createTriggerScheduler(
 
   async function createTrigger(trigger: PlannedTrigger): Promise<void> {
     const { systemAlarmId, occurrenceId, name, fireAtMs } = trigger;
-    const nowMs = clock.getNowMs();
     // notifee throws for a past timestamp. The sound service posts that notification instead.
-    if (fireAtMs <= nowMs) {
+    if (fireAtMs <= clock.getNowMs()) {
       return;
     }
-    createdTriggerCount += 1;
     await notifee.createTriggerNotification(
       {
         ...createAlarmNotification(name),
         // notifee's database writes are unordered, so a reused id can lose its trigger.
-        id: `${systemAlarmId}:${nowMs}:${createdTriggerCount}`,
+        id: `${systemAlarmId}:${createUuid(Math.random)}`,
         data: { occurrenceId, name, fireAtMs: String(fireAtMs) },
       },
       createAlarmClockTrigger(fireAtMs),
