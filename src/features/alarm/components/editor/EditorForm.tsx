@@ -61,7 +61,7 @@ export const EditorForm = memo(
         <TimeWheel
           hour={draft.hour}
           minute={draft.minute}
-          isDisabled={isSaving}
+          isSaving={isSaving}
           onChange={(change) => patchDraft({ ...change, enabled: true })}
         />
         <ScheduleSummary alarmId={alarmId} draft={draft} />

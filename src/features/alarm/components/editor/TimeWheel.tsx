@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useId } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,20 +22,22 @@ const HOURS_OF_PERIOD = Array.from({ length: 12 }, (_, hour) =>
 const MINUTES = Array.from({ length: 60 }, (_, minute) => padTwoDigits(minute));
 
 interface TimeWheelProps extends TimeOfDay {
-  isDisabled: boolean;
+  isSaving: boolean;
   onChange(change: Partial<TimeOfDay>): void;
 }
 
 export function TimeWheel({
   hour,
   minute,
-  isDisabled,
+  isSaving,
   onChange,
 }: TimeWheelProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const gradientId = useId();
   const uses24HourClock = useAtomValue(uses24HourClockAtom);
+  // A momentum scroll must not change the time during a save or behind another screen.
+  const isDisabled = !useIsFocused() || isSaving;
   const hourItems = uses24HourClock ? HOURS_OF_DAY : HOURS_OF_PERIOD;
   const hourIndex = hour % hourItems.length;
 
