@@ -6,6 +6,8 @@ interface Point {
 }
 
 const MOVE_STEP_COUNT = 8;
+/** A finger that lifts while moving starts a fling, and Chromium drops the tap that ends a fling. */
+const LIFT_DELAY_MS = 100;
 
 export async function getCenter(locator: Locator): Promise<Point> {
   const { x, y, width, height } = await locator.boundingBox();
@@ -35,6 +37,7 @@ export async function startTouch(page: Page, startPoint: Point) {
       currentPoint = endPoint;
     },
     async endTouch() {
+      await page.waitForTimeout(LIFT_DELAY_MS);
       await sendTouch("touchEnd", []);
       await session.detach();
     },
