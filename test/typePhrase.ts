@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
-import { advanceBy } from "./renderApp";
+import { advanceBy, pressControl } from "./renderApp";
 
 /** Returns the letters of the Password phrase on screen. */
 export function readPhraseLetters(): string[] {
@@ -14,4 +14,10 @@ export async function typePhrase() {
     fireEvent.press(screen.getByLabelText(letter));
     await advanceBy(0);
   }
+}
+
+/** Solves a ringing Password alarm from the Ringing Screen. */
+export async function solvePassword() {
+  await pressControl("Solve to turn off");
+  await typePhrase();
 }

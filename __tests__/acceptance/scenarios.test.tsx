@@ -16,14 +16,9 @@ import {
   setAppState,
   tapWidget,
 } from "../../test/systemEvents";
-import { typePhrase } from "../../test/typePhrase";
+import { solvePassword } from "../../test/typePhrase";
 
 const settings = { firstAlarmTested: true };
-
-async function solvePassword() {
-  await pressControl("Solve to turn off");
-  await typePhrase();
-}
 
 it("rings a Tuesday and Wednesday alarm on each of its days after a kill", async () => {
   const firstApp = await launchServices(

@@ -19,6 +19,7 @@ import { OpenSourceScreen } from "../features/settings/screens/OpenSourceScreen"
 import { PreferencesScreen } from "../features/settings/screens/PreferencesScreen";
 import { PrivacyScreen } from "../features/settings/screens/PrivacyScreen";
 import { useAppTheme } from "../theme/theme";
+import { useListAfterRing } from "./useListAfterRing";
 import { useWidgetLink } from "./useWidgetLink";
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -33,6 +34,7 @@ export function AppNavigator() {
   const baseTheme = dark ? DarkTheme : DefaultTheme;
 
   useWidgetLink(containerRef);
+  useListAfterRing(containerRef);
 
   return (
     <NavigationContainer

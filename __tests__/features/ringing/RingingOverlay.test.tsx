@@ -12,7 +12,11 @@ import {
   restartApp,
 } from "../../../test/renderApp";
 import { pressSystemBack, setAppState } from "../../../test/systemEvents";
-import { readPhraseLetters, typePhrase } from "../../../test/typePhrase";
+import {
+  readPhraseLetters,
+  solvePassword,
+  typePhrase,
+} from "../../../test/typePhrase";
 
 function listButtonNames(): string[] {
   return screen
@@ -119,6 +123,20 @@ describe("after a solve", () => {
     expect(screen.getByRole("timer")).toBeVisible();
   });
 
+  it("says in the header that a wake-up check follows", async () => {
+    await advanceBy(4000);
+
+    expect(screen.getByRole("timer")).toHaveTextContent(/wake-up check/);
+  });
+
+  it("does not take Back as an answer to Still awake?", async () => {
+    await advanceTo("2027-01-11T07:05:00Z");
+
+    await pressSystemBack();
+
+    expect(listButtonNames()).toEqual(["I'm awake"]);
+  });
+
   it("cancels the wake-up check when Still awake? is confirmed", async () => {
     await advanceTo("2027-01-11T07:05:00Z");
 
@@ -126,6 +144,31 @@ describe("after a solve", () => {
 
     expect(phone.scheduler.getNextFireAtMs()).toBeNull();
   });
+});
+
+it("takes another alarm's challenge as the answer to Still awake?", async () => {
+  const alarms = [
+    buildAlarm({ wakeUpCheckEnabled: true }),
+    buildAlarm({ id: "alarm-b", minute: 5 }),
+  ];
+  const { storage } = await renderRingingApp({ alarms });
+  await solvePassword();
+  await advanceTo("2027-01-11T07:05:00Z");
+
+  await pressControl("Solve to turn off");
+
+  expect(storage.readField("settings").wakeUpChecks).toEqual([]);
+});
+
+it("returns to the list after a ring that began in Settings", async () => {
+  await renderApp(createTestPhone({ alarms: [buildAlarm()] }));
+  await pressControl("Settings");
+  await advanceTo("2027-01-11T07:00:00Z");
+
+  await solvePassword();
+  await pressControl("Done");
+
+  expect(screen.getByRole("timer")).toBeVisible();
 });
 
 describe("Type words instead", () => {
@@ -166,6 +209,15 @@ describe("Type words instead", () => {
       "Solve to turn off",
       "Type words instead",
     ]);
+  });
+
+  it("is offered after the clock moves back an hour", async () => {
+    await openChallenge("math");
+
+    jest.setSystemTime(Date.now() - 3_600_000);
+    await setAppState("active");
+
+    expect(isOffered()).toBe(true);
   });
 
   it("is offered on a sensor error", async () => {

@@ -3,7 +3,6 @@ import { Text } from "react-native-paper";
 
 import { LarkMark } from "../../../components/LarkMark";
 import { TileButton } from "../../../components/TileButton";
-import { useBackPress } from "../hooks/useBackPress";
 import { DawnLayout } from "./DawnLayout";
 
 const SUNRISE_DURATION_MS = 1200;
@@ -22,8 +21,6 @@ export function DawnMessage({
   buttonLabel,
   onPress,
 }: DawnMessageProps) {
-  useBackPress(onPress);
-
   return (
     <DawnLayout
       riseDurationMs={SUNRISE_DURATION_MS}

@@ -1,6 +1,5 @@
 import { useAtomValue } from "jotai";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 
@@ -10,7 +9,7 @@ import type { RingSession } from "../../../models/RingSession";
 import { appThemes } from "../../../theme/theme";
 import { useIsWakeUpPromptDue } from "../hooks/useIsWakeUpPromptDue";
 import { GoodMorningScreen } from "../screens/GoodMorningScreen";
-import { DawnMessage } from "./DawnMessage";
+import { StillAwakeScreen } from "../screens/StillAwakeScreen";
 import { SessionFlow } from "./SessionFlow";
 
 interface RingingOverlayProps {
@@ -20,7 +19,6 @@ interface RingingOverlayProps {
 
 /** Covers `children` with the ringing screens, which are derived from the open sessions. */
 export function RingingOverlay({ children }: RingingOverlayProps) {
-  const { t } = useTranslation();
   const { commands, dependencies } = useServices();
   const { systemAlarms, crashReporter } = dependencies;
   const activeSession = useAtomValue(activeSessionAtom);
@@ -80,14 +78,7 @@ export function RingingOverlay({ children }: RingingOverlayProps) {
         />
       );
     }
-    return (
-      <DawnMessage
-        title={t("ringing.wakeUpCheck.title")}
-        message={t("ringing.wakeUpCheck.message")}
-        buttonLabel={t("ringing.wakeUpCheck.confirm")}
-        onPress={commands.confirmAwake}
-      />
-    );
+    return <StillAwakeScreen />;
   }
 
   return (

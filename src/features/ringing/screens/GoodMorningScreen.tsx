@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { userSettingsAtom } from "../../../atoms/storedStateAtoms";
 import type { RingSession } from "../../../models/RingSession";
 import { DawnMessage } from "../components/DawnMessage";
+import { useBackPress } from "../hooks/useBackPress";
 
 const DISPLAY_DURATION_MS = 4000;
 
@@ -19,6 +20,8 @@ export function GoodMorningScreen({
 }: GoodMorningScreenProps) {
   const { t } = useTranslation();
   const hasWakeUpCheck = useAtomValue(userSettingsAtom).wakeUpChecks.length > 0;
+
+  useBackPress(onClose);
 
   useEffect(() => {
     const timer = setTimeout(onClose, DISPLAY_DURATION_MS);

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
+import { userSettingsAtom } from "../../../../atoms/storedStateAtoms";
 import {
   armedAlarmsAtom,
   firedOccurrenceIdsAtom,
@@ -27,6 +28,7 @@ export function CountdownHeader() {
   const { t } = useTranslation();
   const { timeZone } = useServices().dependencies;
   const uses24HourClock = useAtomValue(uses24HourClockAtom);
+  const hasWakeUpCheck = useAtomValue(userSettingsAtom).wakeUpChecks.length > 0;
   const nowMs = useNowMs(MINUTE_MS);
   const ring = findUpcomingRing(
     useAtomValue(armedAlarmsAtom),
@@ -76,7 +78,11 @@ export function CountdownHeader() {
           style={styles.detail}
         >
           {ring === null
-            ? t("alarm.list.noNextAlarmDetail")
+            ? t(
+                hasWakeUpCheck
+                  ? "alarm.list.wakeUpCheckPending"
+                  : "alarm.list.noNextAlarmDetail",
+              )
             : formatFireTime(ring.fireAtMs)}
         </Text>
       </View>
