@@ -43,9 +43,9 @@ it("returns a free choice to the editor", async () => {
   expect(screen.getByText("Tic-tac-toe · Easy")).toBeVisible();
 });
 
-it("keeps a locked choice out of the editor", async () => {
+it("keeps a card that was only highlighted out of the editor", async () => {
   await openPicker();
-  await pressControl("Sudoku, locked", "radio");
+  await pressControl("Tic-tac-toe", "radio");
 
   await pressControl("Back");
 
@@ -62,6 +62,15 @@ it("closes only the picker on a double tap of Done", async () => {
   });
 
   expect(screen.getByText("Edit alarm")).toBeVisible();
+});
+
+it("keeps the other free card unlocked while a locked level is highlighted", async () => {
+  await openPicker();
+  await pressControl("2 words, locked", "radio");
+
+  await pressControl("Close");
+
+  expect(screen.getByLabelText("Tic-tac-toe")).toBeVisible();
 });
 
 describe("Practice", () => {

@@ -35,7 +35,7 @@ export function ChallengePickerScreen({
   const isPro = useAtomValue(isProAtom);
   const draft = useAtomValue(editorDraftAtom);
   const patchDraft = useSetAtom(patchDraftAtom);
-  // A locked option can be highlighted and tried, but only an unlocked one reaches the draft.
+  // Any option can be highlighted and tried. A level chip or Done puts an unlocked one in the draft.
   const [option, setOption] = useState<ChallengeOption>({
     challengeType: draft.challengeType,
     difficulty: draft.difficulty,
@@ -59,21 +59,25 @@ export function ChallengePickerScreen({
     },
   );
 
-  function highlightOption(nextOption: ChallengeOption) {
-    setOption(nextOption);
-    if (!isOptionLocked(nextOption, isPro)) {
-      patchDraft(nextOption);
-    }
+  /** Without Pro, a card stands for Easy, the only level that can be free. */
+  function getCardOption(challengeType: ChallengeType): ChallengeOption {
+    const keepsLevel = isPro || challengeType === option.challengeType;
+    return {
+      challengeType,
+      difficulty: keepsLevel ? option.difficulty : "easy",
+    };
   }
 
   const handleCardSelect = useLatestCallback((challengeType: ChallengeType) =>
-    highlightOption({ ...option, challengeType }),
+    setOption(getCardOption(challengeType)),
   );
 
   function chooseOption(nextOption: ChallengeOption) {
-    highlightOption(nextOption);
+    setOption(nextOption);
     if (isOptionLocked(nextOption, isPro)) {
       navigation.navigate("Paywall", { option: nextOption });
+    } else {
+      patchDraft(nextOption);
     }
   }
 
@@ -135,9 +139,8 @@ export function ChallengePickerScreen({
         {CHALLENGE_TYPES.map((challengeType) => (
           <ChallengeCard
             key={challengeType}
-            challengeType={challengeType}
-            difficulty={option.difficulty}
-            isLocked={isOptionLocked({ ...option, challengeType }, isPro)}
+            {...getCardOption(challengeType)}
+            isLocked={isOptionLocked(getCardOption(challengeType), isPro)}
             isSelected={challengeType === option.challengeType}
             onLayout={
               challengeType === initialType

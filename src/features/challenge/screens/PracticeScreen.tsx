@@ -27,6 +27,7 @@ export function PracticeScreen({
   const isSessionOpen = useAtomValue(isSessionOpenAtom);
   const [startedAtMs, setStartedAtMs] = useState(() => clock.getNowMs());
   const [durationSec, setDurationSec] = useState<number | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
 
   // A ring ends the practice run.
   useEffect(() => {
@@ -56,13 +57,21 @@ export function PracticeScreen({
           onPress={goBack}
         />
       }
-      title={t(`challenges.${option.challengeType}.title`)}
+      title={t(
+        `challenges.${hasFailed ? "password" : option.challengeType}.title`,
+      )}
       status={
         <StatusPill isHighlighted text={t("challenge.practice.banner")} />
       }
     >
       {durationSec === null ? (
-        <ChallengeHost {...option} isActive onSolved={handleSolved} />
+        <ChallengeHost
+          {...option}
+          isActive
+          usesFallback={hasFailed}
+          onFailed={() => setHasFailed(true)}
+          onSolved={handleSolved}
+        />
       ) : (
         <MessagePanel
           illustration={<LarkMark size={128} />}
