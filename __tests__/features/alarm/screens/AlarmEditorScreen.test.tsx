@@ -13,8 +13,12 @@ import {
   pressControl,
   renderApp,
 } from "../../../../test/renderApp";
-import { pressSystemBack, setAppState } from "../../../../test/systemEvents";
-import { typePhrase } from "../../../../test/typePhrase";
+import {
+  pressSystemBack,
+  setAppState,
+  tapWidget,
+} from "../../../../test/systemEvents";
+import { solvePassword } from "../../../../test/typePhrase";
 
 async function openNewAlarm(phone = createTestPhone()) {
   await renderApp(phone);
@@ -105,6 +109,15 @@ describe("Save", () => {
     await openNewAlarm(
       createTestPhone({ settings: { firstAlarmTested: true } }),
     );
+
+    await pressControl("Save");
+
+    expect(screen.queryByText("Test your alarm?")).toBeNull();
+  });
+
+  it("offers no test while one is pending", async () => {
+    await openNewAlarm();
+    await pressControl("Test");
 
     await pressControl("Save");
 
@@ -214,11 +227,44 @@ it("returns to the draft after a solved test", async () => {
   await pressControl("Test");
   await advanceBy(10_000);
 
-  await pressControl("Solve to turn off");
-  await typePhrase();
+  await solvePassword();
   await pressControl("Done");
 
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Gym");
+});
+
+describe("a ring of the alarm that is being edited", () => {
+  async function solveRing() {
+    await advanceTo("2027-01-11T07:00:00Z");
+    await solvePassword();
+    await pressControl("Done");
+  }
+
+  it("keeps an unsaved change", async () => {
+    await openSavedAlarm();
+    typeName("Gym");
+
+    await solveRing();
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Gym");
+  });
+
+  it("turns an unedited one-time draft off", async () => {
+    await openSavedAlarm();
+
+    await solveRing();
+
+    expect(screen.getByRole("switch", { name: "Alarm on" })).not.toBeChecked();
+  });
+});
+
+it("asks before a widget tap discards a change", async () => {
+  await openSavedAlarm();
+  typeName("Gym");
+
+  await tapWidget();
+
+  expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
 });
 
 describe("More options", () => {

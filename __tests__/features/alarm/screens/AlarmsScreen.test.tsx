@@ -149,6 +149,15 @@ describe("with two alarms", () => {
     expect(screen.queryByText("Undo")).toBeNull();
   });
 
+  it("keeps Undo when another alarm is switched on", async () => {
+    await pressControl("Alarm, 21:00", "switch");
+    await swipeRow("alarm-a");
+
+    await pressControl("Alarm, 21:00", "switch");
+
+    expect(screen.getByText("Undo")).toBeOnTheScreen();
+  });
+
   it("restores both of two quick deletes", async () => {
     await swipeRow("alarm-a");
     await swipeRow("alarm-b");

@@ -5,7 +5,7 @@ import {
   armedAlarmsAtom,
   firedOccurrenceIdsAtom,
 } from "../../../atoms/systemAtoms";
-import { showToastAtom } from "../../../atoms/toastAtoms";
+import { showToastAtom, toastAtom } from "../../../atoms/toastAtoms";
 import { formatCountdown } from "../../../core/time/timeText";
 import { findUpcomingRing } from "../../../core/time/upcomingRing";
 import { useServices } from "../../../hooks/useServices";
@@ -27,7 +27,9 @@ export function useScheduleToast(): (alarmId: string) => void {
         dependencies.timeZone,
         store.get(firedOccurrenceIdsAtom),
       );
-      if (ring !== null) {
+      // Replacing a toast that offers Undo would make its delete final.
+      const isActionOffered = store.get(toastAtom)?.action !== undefined;
+      if (ring !== null && !isActionOffered) {
         store.set(showToastAtom, {
           message: t("alarm.ringsIn", {
             countdown: formatCountdown(ring.fireAtMs - nowMs),

@@ -23,6 +23,7 @@ import { spacing } from "../../../theme/spacing";
 import { DiscardGuard } from "../components/editor/DiscardGuard";
 import { EditorForm } from "../components/editor/EditorForm";
 import { useDeleteWithUndo } from "../hooks/useDeleteWithUndo";
+import { useDraftRefresh } from "../hooks/useDraftRefresh";
 import { useSaveAlarm } from "../hooks/useSaveAlarm";
 import { hasDraftChanges } from "../logic/draftChanges";
 
@@ -50,6 +51,8 @@ export function AlarmEditorScreen({
   const deleteAlarm = useDeleteWithUndo();
   const startTest = useStartTest();
   const needsTestReminder = isNew && !firstAlarmTested && !isPermissionDenied;
+
+  useDraftRefresh(savedAlarm);
 
   // Leaving from an effect lets `DiscardGuard` turn off first.
   useEffect(() => {

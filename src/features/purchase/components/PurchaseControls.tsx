@@ -28,8 +28,7 @@ export function PurchaseControls() {
   const { product, reloadProduct } = useProProduct();
   const [outcome, setOutcome] = useState<StoreOutcome | null>(null);
   const { isWaiting, runRequest } = useStoreRequest(setOutcome);
-  const isPending =
-    useAtomValue(isPurchasePendingAtom) || outcome === "pending";
+  const isPending = useAtomValue(isPurchasePendingAtom);
 
   function startRequest(command: () => Promise<StoreOutcome>) {
     setOutcome(null);

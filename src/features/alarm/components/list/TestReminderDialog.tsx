@@ -1,5 +1,7 @@
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
+import { userSettingsAtom } from "../../../../atoms/storedStateAtoms";
 import { ConfirmDialog } from "../../../../components/ConfirmDialog";
 import { useStartTest } from "../../../../hooks/useStartTest";
 import type { Alarm } from "../../../../models/Alarm";
@@ -15,12 +17,16 @@ export function TestReminderDialog({
 }: TestReminderDialogProps) {
   const { t } = useTranslation();
   const startTest = useStartTest();
+  const { firstAlarmTested, pendingTest } = useAtomValue(userSettingsAtom);
 
   function handleConfirm() {
     onClose();
     startTest(alarm);
   }
 
+  if (firstAlarmTested || pendingTest !== null) {
+    return null;
+  }
   return (
     <ConfirmDialog
       title={t("alarm.testReminder.title")}
