@@ -60,8 +60,9 @@ export class FakeAlarmScheduler {
   }
 
   isMuted(): boolean {
-    const remainingMs = (this.state.mute?.untilMs ?? 0) - this.clock.getNowMs();
-    return remainingMs > 0 && remainingMs <= MUTE_DURATION_MS;
+    const remainingMuteMs =
+      (this.state.mute?.untilMs ?? 0) - this.clock.getNowMs();
+    return remainingMuteMs > 0 && remainingMuteMs <= MUTE_DURATION_MS;
   }
 
   isAudible(): boolean {

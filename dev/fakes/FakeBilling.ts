@@ -12,6 +12,7 @@ import type {
   Unsubscribe,
 } from "../../src/core/platform/types";
 import { createStateRepository } from "../../src/core/storage/stateRepository";
+import { hasPro } from "../../src/models/StoredState";
 
 /** In `pending`, a purchase waits until `setOwned` approves or declines it. */
 export const BILLING_MODES = [
@@ -102,8 +103,8 @@ export class FakeBilling implements Billing {
 
   /** Makes the store agree with the app's stored entitlement, so a launch is not a refund. */
   async copyStoredEntitlement(storage: KeyValueStorage): Promise<void> {
-    const { entitlement } = await createStateRepository(storage).readState();
-    this.setOwned(entitlement?.pro ?? false);
+    const storedState = await createStateRepository(storage).readState();
+    this.setOwned(hasPro(storedState));
   }
 
   private async connectToStore(): Promise<void> {

@@ -14,7 +14,7 @@ interface DevicePanelProps {
 /** Shows and changes the fake phone, and runs its system tick. */
 export function DevicePanel({ phone }: DevicePanelProps) {
   const { billing, scheduler, settings, systemAlarms } = phone;
-  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
+  const [, forceRender] = useReducer((count: number) => count + 1, 0);
   const nowMs = phone.clock.getNowMs();
   const nextFireAtMs = scheduler.getNextFireAtMs();
   const widgetSnapshot = scheduler.getWidgetSnapshot();
@@ -22,7 +22,7 @@ export function DevicePanel({ phone }: DevicePanelProps) {
   useEffect(() => {
     const timer = setInterval(() => {
       phone.runSystemTick();
-      renderAgain();
+      forceRender();
     }, TICK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [phone]);
@@ -32,7 +32,7 @@ export function DevicePanel({ phone }: DevicePanelProps) {
     change();
     phone.runSystemTick();
     scheduler.notifyListeners();
-    renderAgain();
+    forceRender();
   }
 
   return (

@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 
 import { getActiveSession } from "../core/ringing/sessionQueue";
-import { INITIAL_STORED_STATE } from "../models/StoredState";
+import { hasPro, INITIAL_STORED_STATE } from "../models/StoredState";
 
 /** Written only by the command runner. */
 export const storedStateAtom = atom(INITIAL_STORED_STATE);
@@ -13,9 +13,7 @@ export const ringSessionsAtom = atom(
   (get) => get(storedStateAtom).ringSessions,
 );
 export const userSettingsAtom = atom((get) => get(storedStateAtom).settings);
-export const isProAtom = atom(
-  (get) => get(storedStateAtom).entitlement?.pro ?? false,
-);
+export const isProAtom = atom((get) => hasPro(get(storedStateAtom)));
 export const activeSessionAtom = atom((get) =>
   getActiveSession(get(storedStateAtom)),
 );

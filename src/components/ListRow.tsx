@@ -11,8 +11,16 @@ interface ListRowProps {
   description?: string;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
+  /** Omit it unless the row expands a section. */
   isExpanded?: boolean;
   onPress?(): void;
+}
+
+function getChevronIcon(isExpanded: boolean | undefined): string {
+  if (isExpanded === undefined) {
+    return "chevron-right";
+  }
+  return isExpanded ? "chevron-up" : "chevron-down";
 }
 
 /** A row of a `ListGroup`. Without `onPress` it is not a control, so `trailing` can be one. */
@@ -37,7 +45,9 @@ export function ListRow({
         )}
       </View>
       {trailing ??
-        (onPress && <Icon source="chevron-right" size={24} color={color} />)}
+        (onPress && (
+          <Icon source={getChevronIcon(isExpanded)} size={24} color={color} />
+        ))}
     </View>
   );
 

@@ -9,7 +9,7 @@ export const settingsSchema = v.object({
 
   pendingTest: v.nullish(oneOffRingSchema, null),
   wakeUpChecks: v.optional(v.array(wakeUpCheckSchema), []),
-  /** True from the load that set a stored value aside until the user closes the notice. */
+  /** True from the load that found an unreadable value until the user closes the notice. */
   hasUnreadableData: v.optional(v.boolean(), false),
 });
 

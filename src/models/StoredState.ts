@@ -8,7 +8,7 @@ export interface StoredState {
   alarms: readonly Alarm[];
   /** In the order in which they opened. */
   ringSessions: readonly RingSession[];
-  /** Null until the store has answered once. */
+  /** Null until Pro is granted or a restore completes. */
   entitlement: Entitlement | null;
   settings: Settings;
 }
@@ -19,6 +19,10 @@ export const INITIAL_STORED_STATE: StoredState = {
   entitlement: null,
   settings: INITIAL_SETTINGS,
 };
+
+export function hasPro({ entitlement }: StoredState): boolean {
+  return entitlement?.pro ?? false;
+}
 
 /** Returns `state` itself if `mapAlarm` returns every alarm unchanged. */
 export function mapAlarms(

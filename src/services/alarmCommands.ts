@@ -6,7 +6,7 @@ import {
 } from "../atoms/systemAtoms";
 import { createUuid } from "../core/createUuid";
 import type { AppDependencies } from "../core/platform/appDependencies";
-import { createOneOffRing, TEST_DELAY_MS } from "../core/ringing/ringSource";
+import { createOneOffRing, TEST_DELAY_MS } from "../core/ringing/oneOffRings";
 import { getEpochDay } from "../core/time/localTime";
 import { findUnfiredFireTime } from "../core/time/occurrences";
 import type { Alarm, AlarmDraft } from "../models/Alarm";

@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import { isOptionLocked } from "../core/access/accessRules";
 import { removeWakeUpCheck } from "../core/ringing/dismissal";
-import { drawShuffledRingtoneId } from "../core/ringing/ringSource";
+import { drawShuffledRingtoneId } from "../core/ringing/ringtoneShuffle";
 import { hasOpenSession } from "../core/ringing/sessionQueue";
 import type { UpdateContext } from "../core/stateUpdate";
 import {
@@ -11,7 +11,7 @@ import {
   alarmDraftSchema,
   MAX_ALARM_COUNT,
 } from "../models/Alarm";
-import { patchAlarm, type StoredState } from "../models/StoredState";
+import { hasPro, patchAlarm, type StoredState } from "../models/StoredState";
 import { toIsoString } from "../models/timestamp";
 import { CommandError } from "./CommandError";
 
@@ -100,7 +100,7 @@ export function upsertAlarm(
   draft: AlarmDraft,
   { nowMs, random }: UpdateContext,
 ): StoredState {
-  if (isOptionLocked(draft, state.entitlement?.pro ?? false)) {
+  if (isOptionLocked(draft, hasPro(state))) {
     throw new CommandError(
       "optionLocked",
       `${draft.challengeType} on ${draft.difficulty} requires Pro`,

@@ -6,7 +6,8 @@ import type {
   ScheduleEntry,
 } from "../core/platform/systemAlarms";
 import type { Reminder } from "../core/platform/types";
-import { getNextRingtoneId, getPromptTimeMs } from "../core/ringing/ringSource";
+import { getPromptTimeMs } from "../core/ringing/oneOffRings";
+import { getNextRingtoneId } from "../core/ringing/ringtoneShuffle";
 import { listOpenSessions } from "../core/ringing/sessionQueue";
 import { getSubstituteFireTimeMs } from "../core/ringing/substituteOccurrences";
 import { getRingtone } from "../core/ringtones";

@@ -23,7 +23,7 @@ function listDeclarations({ filePath, source }: SourceFile): string[] {
 }
 
 function listDeclaredResources(): Set<string> {
-  // A value that exists only for the night would crash the app by day.
+  // A resource that only a -night directory declares is missing in light mode.
   const resourceFiles = readSourceFiles(`${MAIN_DIRECTORY}/res`, ".xml").filter(
     ({ filePath }) => !filePath.includes("-night"),
   );

@@ -1,12 +1,12 @@
 import { DEFAULT_ALARM_DRAFT } from "../../models/Alarm";
 import type { RingSession } from "../../models/RingSession";
-import type { StoredState } from "../../models/StoredState";
+import { hasPro, type StoredState } from "../../models/StoredState";
 import { toIsoString } from "../../models/timestamp";
 import { getAllowedOption } from "../access/accessRules";
 import { createUuid } from "../createUuid";
 import type { Occurrence } from "../platform/systemAlarms";
 import type { RandomSource } from "../platform/types";
-import { getNextRingtoneId } from "./ringSource";
+import { getNextRingtoneId } from "./ringtoneShuffle";
 
 type RingSource = Pick<
   RingSession,
@@ -55,6 +55,6 @@ export function createRingSession(
     kind: source.kind,
     name: source.name,
     ringtoneId: source.ringtoneId,
-    ...getAllowedOption(source, state.entitlement?.pro ?? false),
+    ...getAllowedOption(source, hasPro(state)),
   };
 }

@@ -10,10 +10,10 @@ import { toLocalMs } from "../time/localTime";
 import { getScheduledMs } from "../time/occurrences";
 import {
   createOneOffRing,
-  drawShuffledRingtoneId,
   WAKE_UP_CONFIRM_TIMEOUT_MS,
   WAKE_UP_PROMPT_DELAY_MS,
-} from "./ringSource";
+} from "./oneOffRings";
+import { drawShuffledRingtoneId } from "./ringtoneShuffle";
 
 const MAX_DISMISSED_SESSION_COUNT = 365;
 

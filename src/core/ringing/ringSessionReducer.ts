@@ -34,8 +34,8 @@ function resumeRinging(session: RingSession): RingSession {
 
 /** A deadline more than `MUTE_DURATION_MS` ahead means that the clock moved back, and expires too. */
 function expireMute(session: RingSession, nowMs: number): RingSession {
-  const remainingMs = (getMuteDeadlineMs(session) ?? nowMs) - nowMs;
-  const isMuted = remainingMs > 0 && remainingMs <= MUTE_DURATION_MS;
+  const remainingMuteMs = (getMuteDeadlineMs(session) ?? nowMs) - nowMs;
+  const isMuted = remainingMuteMs > 0 && remainingMuteMs <= MUTE_DURATION_MS;
   return isMuted || session.state === "ringing"
     ? session
     : resumeRinging(session);

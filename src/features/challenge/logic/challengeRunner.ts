@@ -6,7 +6,7 @@ import type { Difficulty } from "../../../models/Challenge";
 import type { ChallengeRules } from "../contract";
 
 export const STEP_MS = 4;
-/** A longer frame is a stall, and the game loses the rest of it. */
+/** The part of a frame that exceeds this is not simulated. */
 const MAX_FRAME_MS = 50;
 
 interface Round {

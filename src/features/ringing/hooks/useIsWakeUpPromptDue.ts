@@ -5,7 +5,7 @@ import {
   activeSessionAtom,
   userSettingsAtom,
 } from "../../../atoms/storedStateAtoms";
-import { getPromptTimeMs } from "../../../core/ringing/ringSource";
+import { getPromptTimeMs } from "../../../core/ringing/oneOffRings";
 import { MINUTE_MS } from "../../../core/time/durations";
 import { useNowMs } from "../../../hooks/useNowMs";
 import { useServices } from "../../../hooks/useServices";

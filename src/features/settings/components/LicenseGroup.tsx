@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
+import { Text } from "react-native-paper";
 
 import { ListGroup } from "../../../components/ListGroup";
 import { ListRow } from "../../../components/ListRow";
@@ -26,13 +26,6 @@ export function LicenseGroup({ title, text, components }: LicenseGroupProps) {
         icon="script-text-outline"
         title={title}
         description={t("settings.licenses.fullText")}
-        trailing={
-          <Icon
-            source={isExpanded ? "chevron-up" : "chevron-down"}
-            size={24}
-            color={color}
-          />
-        }
         isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />

@@ -72,8 +72,8 @@ export function createAlarmClockTrigger(timestampMs: number): TimestampTrigger {
 }
 
 export function isAlarmDelivery({ type, detail }: Event): boolean {
-  const notificationId = detail.notification?.id ?? "";
-  return type === DELIVERED_EVENT && notificationId.startsWith(ALARM_ID_PREFIX);
+  const deliveredId = detail.notification?.id ?? "";
+  return type === DELIVERED_EVENT && deliveredId.startsWith(ALARM_ID_PREFIX);
 }
 
 export function isStopPress({ type, detail }: Event): boolean {

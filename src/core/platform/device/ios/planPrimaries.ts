@@ -19,7 +19,7 @@ export interface PlanningContext {
   firedOccurrenceIds: ReadonlySet<string>;
 }
 
-/** Returns when a weekly system alarm for `entry` would next fire. It knows no exceptions. */
+/** Returns when a weekly system alarm for `entry` would next fire. It ignores skipped and fired dates. */
 export function findWeeklyFireTime(
   { hour, minute, repeatDays }: LocalTimeEntry,
   { nowMs, timeZone }: PlanningContext,

@@ -21,7 +21,7 @@ interface UpcomingOccurrence {
   fireAtMs: number;
 }
 
-/** All that follows from the entries alone. It holds until an entry's next fire time. */
+/** The values derived from `entries`. They are valid until an entry's next fire time. */
 export interface SchedulePlan {
   entries: readonly ScheduleEntry[];
   validFromMs: number;

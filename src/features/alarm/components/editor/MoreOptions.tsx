@@ -1,7 +1,6 @@
 import { useSetAtom } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Icon } from "react-native-paper";
 
 import { showToastAtom } from "../../../../atoms/toastAtoms";
 import { ListGroup } from "../../../../components/ListGroup";
@@ -10,7 +9,6 @@ import { SwitchRow } from "../../../../components/SwitchRow";
 import { useServices } from "../../../../hooks/useServices";
 import { useShowError } from "../../../../hooks/useShowError";
 import type { AlarmDraft } from "../../../../models/Alarm";
-import { useAppTheme } from "../../../../theme/theme";
 
 interface MoreOptionsProps {
   draft: AlarmDraft;
@@ -20,7 +18,6 @@ interface MoreOptionsProps {
 
 export function MoreOptions({ draft, onChange, onExpand }: MoreOptionsProps) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const { reminders, systemAlarms } = useServices().dependencies;
   const showToast = useSetAtom(showToastAtom);
   const showError = useShowError();
@@ -58,13 +55,6 @@ export function MoreOptions({ draft, onChange, onExpand }: MoreOptionsProps) {
         icon="tune-variant"
         title={t("alarm.editor.moreOptions")}
         isExpanded={isExpanded}
-        trailing={
-          <Icon
-            source={isExpanded ? "chevron-up" : "chevron-down"}
-            size={24}
-            color={colors.onSurfaceVariant}
-          />
-        }
         onPress={handleToggle}
       />
       {isExpanded && (

@@ -22,7 +22,7 @@ import { SwipeToDelete } from "./SwipeToDelete";
 import { WontRingLine } from "./WontRingLine";
 
 const FIRST_DAY_HOUR = 5;
-/** Twelve hours after `FIRST_DAY_HOUR`, so an AM/PM slip always changes the icon. */
+/** Twelve hours after `FIRST_DAY_HOUR`, so the AM and PM forms of a time have different icons. */
 const FIRST_NIGHT_HOUR = 17;
 
 interface AlarmRowProps {
