@@ -12,8 +12,8 @@ import type { Alarm } from "../src/models/Alarm";
 import type { RingSession } from "../src/models/RingSession";
 import { INITIAL_SETTINGS, type Settings } from "../src/models/Settings";
 import { buildEntitlement, START_TIME } from "./builders";
-import { FakeCrashReporter } from "./FakeCrashReporter";
-import { FakePreviewPlayer } from "./fakes/FakePreviewPlayer";
+import { FakeCrashReporter } from "./fakes/FakeCrashReporter";
+import { FakeRingtonePlayer } from "./fakes/FakeRingtonePlayer";
 import { FakeStorage } from "./fakes/FakeStorage";
 
 export interface TestPhoneOptions {
@@ -61,7 +61,7 @@ export function createTestPhone({
     systemAlarms: new FakeSystemAlarms(scheduler),
     alarmSound: new FakeAlarmSound(scheduler),
     reminders: new FakeReminders(),
-    ringtonePlayer: new FakePreviewPlayer(),
+    ringtonePlayer: new FakeRingtonePlayer(),
     accelerometer: new FakeAccelerometer(),
     screenReader: new FakeScreenReader(),
     backButton: createBackButton(),

@@ -1,5 +1,7 @@
 import type { Event } from "@notifee/react-native";
 
+import { FakeRingtonePlayer } from "../fakes/FakeRingtonePlayer";
+
 /** One JavaScript runtime's side of the bridge. After `isAlive` turns false, nothing crosses it. */
 export class FakeJsRuntime {
   isAlive = true;
@@ -7,8 +9,7 @@ export class FakeJsRuntime {
   readonly foregroundListeners = new Set<() => unknown>();
   readonly notifeeForegroundListeners = new Set<(event: Event) => unknown>();
   readonly notifeeBackgroundListeners = new Set<(event: Event) => unknown>();
-  /** The file that react-native-sound is playing. */
-  fallbackRingtoneFile: string | null = null;
+  readonly fallbackPlayer = new FakeRingtonePlayer();
 
   constructor(
     private readonly beforeNativeCall?: (methodName: string) => void,

@@ -164,10 +164,10 @@ export class AlarmPlanner {
   }
 
   private advanceSound(state: AlarmState): void {
-    const remainingMs = (state.sound?.refireAtMs ?? 0) - this.nowMs;
+    const refireDelayMs = (state.sound?.refireAtMs ?? 0) - this.nowMs;
     if (!state.occurrences.some(isOpen)) {
       state.sound = null;
-    } else if (remainingMs <= 0 || remainingMs > MUTE_DURATION_MS) {
+    } else if (refireDelayMs <= 0 || refireDelayMs > MUTE_DURATION_MS) {
       state.sound = this.createSound();
     }
   }

@@ -142,7 +142,7 @@ export class AndroidAlarmDevice implements AlarmDevice {
   }
 
   getFallbackRingtoneFile(): string | null {
-    return this.app?.runtime.fallbackRingtoneFile ?? null;
+    return this.app?.runtime.fallbackPlayer.playingFile ?? null;
   }
 
   getWidgetSnapshot() {
@@ -182,14 +182,7 @@ export class AndroidAlarmDevice implements AlarmDevice {
         addChangeListener: (listener) =>
           addListener(runtime.foregroundListeners, listener),
       },
-      fallbackPlayer: {
-        async startTone(ringtoneFile) {
-          runtime.fallbackRingtoneFile = ringtoneFile;
-        },
-        stopTone() {
-          runtime.fallbackRingtoneFile = null;
-        },
-      },
+      fallbackPlayer: runtime.fallbackPlayer,
     });
     this.app = { runtime, adapters, isHeadless: true };
     return this.app;

@@ -2,7 +2,7 @@ import type {
   InstantEntry,
   LocalTimeEntry,
 } from "../../src/core/platform/systemAlarms";
-import { START_TIME } from "../builders";
+import { EVERY_DAY, START_TIME } from "../builders";
 
 const ENTRY_DEFAULTS = {
   name: "Work",
@@ -21,7 +21,7 @@ export function buildLocalTimeEntry(
     alarmId: "alarm-a",
     hour: 7,
     minute: 0,
-    repeatDays: [0, 1, 2, 3, 4, 5, 6],
+    repeatDays: EVERY_DAY,
     activeFromMs: Date.parse(START_TIME),
     skippedEpochDay: null,
     ...overrides,

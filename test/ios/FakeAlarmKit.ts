@@ -33,7 +33,7 @@ export class FakeAlarmKit {
   promptAnswer: "authorized" | "denied" = "authorized";
   private readonly alarms = new Map<string, StoredAlarm>();
   /** The newest alert. An older one never regains the sound. */
-  private sound: { alarm: StoredAlarm; startedAtMs: number } | null = null;
+  private soundingAlarm: StoredAlarm | null = null;
 
   constructor(
     private readonly options: AlarmDeviceOptions,
@@ -97,7 +97,7 @@ export class FakeAlarmKit {
   /** Sends no change event. */
   removeAllAlarms() {
     this.alarms.clear();
-    this.sound = null;
+    this.soundingAlarm = null;
   }
 
   /** The order is reversed so that no caller can rely on the order of scheduling. */
@@ -114,24 +114,19 @@ export class FakeAlarmKit {
 
   /** Returns the request of the alert whose buttons are on screen. */
   getVisibleAlert(): SystemAlarmRequest | undefined {
-    const alarm = this.sound?.alarm.isAlerting
-      ? this.sound.alarm
+    const alarm = this.soundingAlarm?.isAlerting
+      ? this.soundingAlarm
       : this.listAlerts().pop();
     return alarm?.request;
   }
 
   isAudible() {
-    return (
-      this.sound !== null &&
-      this.sound.alarm.isAlerting &&
-      this.options.clock.getNowMs() - this.sound.startedAtMs <
-        this.faults.alertSoundDurationMs
-    );
+    return this.soundingAlarm?.isAlerting ?? false;
   }
 
   /** A hardware button: the alert stays `alerting`, with no intent and no change event. */
   silenceAlert() {
-    this.sound = null;
+    this.soundingAlarm = null;
   }
 
   stopAllAlerts() {
@@ -162,7 +157,7 @@ export class FakeAlarmKit {
       alarm.nextFireAtMs = this.getNextRepetitionMs(alarm.request);
       const isSilent =
         this.faults.overlapSilencesEveryAlert && this.listAlerts().length > 1;
-      this.sound = isSilent ? null : { alarm, startedAtMs: nowMs };
+      this.soundingAlarm = isSilent ? null : alarm;
       this.onChange();
     }
   }

@@ -1,16 +1,15 @@
 import type { ForegroundState } from "../../src/core/platform/device/alarmAdapterOptions";
-import type { RingtonePlayer } from "../../src/core/platform/types";
 import type { AlarmDeviceOptions } from "../contracts/AlarmDevice";
+import { FakeRingtonePlayer } from "../fakes/FakeRingtonePlayer";
 import type { IosFaults } from "./iosFaults";
 
 /**
  * One run of the app's JavaScript. Its native calls, events and adapter timers wait while it is
- * suspended, and for ever once it is terminated.
+ * suspended, and never run once it is terminated.
  */
 export class FakeAppProcess {
   private isTerminated = false;
   private isForeground = true;
-  private isTonePlaying = false;
   private suspendAtMs = Infinity;
   private suspendedTasks: (() => void)[] = [];
   private readonly foregroundListeners = new Set<() => void>();
@@ -24,14 +23,7 @@ export class FakeAppProcess {
     },
   };
 
-  readonly fallbackPlayer: RingtonePlayer = {
-    startTone: async () => {
-      this.isTonePlaying = true;
-    },
-    stopTone: () => {
-      this.isTonePlaying = false;
-    },
-  };
+  readonly fallbackPlayer = new FakeRingtonePlayer();
 
   constructor(
     private readonly options: AlarmDeviceOptions,
@@ -97,7 +89,7 @@ export class FakeAppProcess {
 
   /** The app has no background audio mode. */
   isAudible() {
-    return this.isTonePlaying && this.isForeground;
+    return this.fallbackPlayer.playingFile !== null && this.isForeground;
   }
 
   private callNative(methodName: string, method: () => unknown) {

@@ -4,8 +4,6 @@ export function createIosFaults() {
     maxAlarmCount: Infinity,
     /** Added to the time of every system alarm. */
     deliveryDelayMs: 0,
-    /** An alert turns silent after this long: 28 s if its tone plays once, or 15 minutes. */
-    alertSoundDurationMs: Infinity,
     overlapSilencesEveryAlert: false,
     /** The alarms of a hidden or locked app never alert. */
     isAppHidden: false,

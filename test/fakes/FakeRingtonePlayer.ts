@@ -1,6 +1,6 @@
 import type { RingtonePlayer } from "../../src/core/platform/types";
 
-export class FakePreviewPlayer implements RingtonePlayer {
+export class FakeRingtonePlayer implements RingtonePlayer {
   playingFile: string | null = null;
 
   async startTone(ringtoneFile: string) {

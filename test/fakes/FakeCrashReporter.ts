@@ -1,4 +1,4 @@
-import type { CrashReporter } from "../src/core/platform/crashReporter";
+import type { CrashReporter } from "../../src/core/platform/crashReporter";
 
 export class FakeCrashReporter implements CrashReporter {
   readonly reports: unknown[] = [];
