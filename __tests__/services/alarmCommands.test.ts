@@ -203,20 +203,34 @@ describe("a skip", () => {
   );
 });
 
-it("plays a different tone on consecutive mornings with Shuffle", async () => {
-  const app = await launchServices();
-  await app.commands.saveAlarm(
-    "alarm-a",
-    buildDraft({ ringtoneId: "shuffle", repeatDays: EVERY_DAY }),
-  );
-  await app.advanceTo("2027-01-11T07:00:00Z");
-  const mondayFile = app.phone.alarmSound.ringtoneFile;
-  await app.solveChallenge();
+describe("Shuffle", () => {
+  async function launchShuffled() {
+    const app = await launchServices();
+    await app.commands.saveAlarm(
+      "alarm-a",
+      buildDraft({ ringtoneId: "shuffle", repeatDays: EVERY_DAY }),
+    );
+    await app.advanceTo("2027-01-11T07:00:00Z");
+    return app;
+  }
 
-  await app.advanceTo("2027-01-12T07:00:00Z");
+  it("plays a different tone on consecutive mornings", async () => {
+    const app = await launchShuffled();
+    const mondayFile = app.phone.alarmSound.ringtoneFile;
+    await app.solveChallenge();
 
-  expect(app.phone.alarmSound.ringtoneFile).not.toBe(mondayFile);
-  expect(app.phone.scheduler.state.entries[0].ringtoneFile).toBe(
-    app.phone.alarmSound.ringtoneFile,
-  );
+    await app.advanceTo("2027-01-12T07:00:00Z");
+
+    expect(app.phone.alarmSound.ringtoneFile).not.toBe(mondayFile);
+  });
+
+  it("plays the tone that it scheduled", async () => {
+    const app = await launchShuffled();
+    await app.solveChallenge();
+    const [{ ringtoneFile }] = app.phone.scheduler.state.entries;
+
+    await app.advanceTo("2027-01-12T07:00:00Z");
+
+    expect(app.phone.alarmSound.ringtoneFile).toBe(ringtoneFile);
+  });
 });

@@ -250,24 +250,30 @@ describe("Type words instead", () => {
     },
   );
 
+  async function typeFallbackWords(wordCount: number) {
+    const phone = await openChallenge("shake");
+    await advanceBy(3000);
+    await pressControl("Type words instead");
+    for (let index = 0; index < wordCount; index++) {
+      await typePhrase();
+    }
+    return phone;
+  }
+
   it.each([
     [4, "solving"],
     [5, "dismissed"],
-  ])(
-    "after %i words leaves the session %s and the alarm's challenge unchanged",
-    async (wordCount, expectedState) => {
-      const { storage } = await openChallenge("shake");
-      await advanceBy(3000);
-      await pressControl("Type words instead");
+  ])("after %i words leaves the session %s", async (wordCount, expected) => {
+    const { storage } = await typeFallbackWords(wordCount);
 
-      for (let index = 0; index < wordCount; index++) {
-        await typePhrase();
-      }
+    expect(storage.readField("ringSessions")[0].state).toBe(expected);
+  });
 
-      expect(storage.readField("ringSessions")[0].state).toBe(expectedState);
-      expect(storage.readField("alarms")[0].challengeType).toBe("shake");
-    },
-  );
+  it("leaves the alarm's challenge unchanged", async () => {
+    const { storage } = await typeFallbackWords(5);
+
+    expect(storage.readField("alarms")[0].challengeType).toBe("shake");
+  });
 
   describe("when the challenge throws", () => {
     const error = new Error("Injected failure");

@@ -118,13 +118,15 @@ describe("Settings", () => {
     expect(screen.queryAllByText(/Face ID/)).toHaveLength(expectedCount);
   });
 
-  it("shows the version and the privacy statement", async () => {
+  it.each([
+    ["version", "Puzzlark 1.0.0 (1)"],
+    ["privacy statement", "Only crash reports are sent"],
+  ])("shows the %s", async (_subject, expectedText) => {
     await openSettings();
 
     await pressControl("About and privacy");
 
-    expect(screen.getByText("Puzzlark 1.0.0 (1)")).toBeVisible();
-    expect(screen.getByText("Only crash reports are sent")).toBeVisible();
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 });
 

@@ -41,12 +41,16 @@ describe("with two alarms", () => {
     phone = await renderApp(createPhoneWithAlarms());
   });
 
-  it("sorts the rows by time and calls an unnamed one Alarm", () => {
+  it("sorts the rows by time", () => {
     expect(
       screen
         .getAllByRole("switch")
         .map(({ props }) => props.accessibilityLabel),
     ).toEqual(["Work, 07:00", "Alarm, 21:00"]);
+  });
+
+  it("titles an unnamed alarm Alarm", () => {
+    expect(screen.getByText("Alarm")).toBeVisible();
   });
 
   it("shows no notice", () => {
@@ -100,12 +104,17 @@ describe("with two alarms", () => {
     expect(screen.getByRole("timer")).toBeVisible();
   });
 
-  it("stores and cancels a delete at once", async () => {
+  it("stores a delete at once", async () => {
     await swipeRow("alarm-a");
 
     expect(phone.storage.readField("alarms")).toMatchObject([
       { id: "alarm-b" },
     ]);
+  });
+
+  it("unschedules a deleted alarm at once", async () => {
+    await swipeRow("alarm-a");
+
     expect(phone.scheduler.state.entries).toMatchObject([
       { alarmId: "alarm-b" },
     ]);

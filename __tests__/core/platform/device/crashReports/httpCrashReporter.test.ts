@@ -138,7 +138,7 @@ describe("a report", () => {
     expect(reports).toHaveLength(1);
   });
 
-  it("is dropped for good after a network failure", async () => {
+  it("is not retried after a network failure", async () => {
     dropsConnections = true;
     const reporter = await reportErrors([new TypeError()]);
     dropsConnections = false;
@@ -187,7 +187,7 @@ describe("the address", () => {
 });
 
 describe("the setting", () => {
-  it("stops a report that has not left when it turns off", async () => {
+  it("cancels an unsent report when it turns off", async () => {
     const reporter = await reportErrors([]);
 
     reporter.record(new Error());

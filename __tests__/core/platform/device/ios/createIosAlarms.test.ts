@@ -41,11 +41,18 @@ describe("permission", () => {
     expect(await driver.systemAlarms.requestPermission()).toBe(expected);
   });
 
-  it("lists a denial as a problem and the volume as unknown", async () => {
+  it("lists a denial as a problem", async () => {
     driver.device.setPermissionGranted(false);
 
+    expect(await driver.systemAlarms.listDeliveryChecks()).toContainEqual({
+      condition: "alarmPermission",
+      status: "problem",
+    });
+  });
+
+  it("lists the volume as the only other check, with an unknown status", async () => {
     expect(await driver.systemAlarms.listDeliveryChecks()).toEqual([
-      { condition: "alarmPermission", status: "problem" },
+      { condition: "alarmPermission", status: "ok" },
       { condition: "alarmVolume", status: "unknown" },
     ]);
   });
