@@ -17,7 +17,7 @@ class IosAlarmDevice implements AlarmDevice {
   readonly resumeLatencyMs = REFIRE_LEAD_MS;
   readonly faults = createIosFaults();
   readonly alarmKit: FakeAlarmKit;
-  readonly userDefaults = new Map<string, string>();
+  readonly adapterFiles = new Map<string, string>();
   settingsOpenCount = 0;
   isIdleTimerDisabled = false;
   private readonly intentHandler: FakeIntentHandler;
@@ -233,9 +233,9 @@ class IosAlarmDevice implements AlarmDevice {
         );
         this.mutationCount += 1;
       },
-      readAdapterState: (key: string) => this.userDefaults.get(key) ?? null,
+      readAdapterState: (key: string) => this.adapterFiles.get(key) ?? null,
       writeAdapterState: (key: string, valueJson: string) => {
-        this.userDefaults.set(key, valueJson);
+        this.adapterFiles.set(key, valueJson);
         this.mutationCount += 1;
       },
       setIdleTimerDisabled: (isDisabled: boolean) => {

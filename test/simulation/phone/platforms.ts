@@ -61,7 +61,7 @@ function createIosPlatform(options: AlarmDeviceOptions): SimulatedPlatform {
     getNextSystemAlarmMs: () => device.alarmKit.getNextDeliveryMs(),
     getDismissalMs: (occurrenceId) =>
       findDismissalMs(
-        JSON.parse(device.userDefaults.get("dismissedOccurrences") ?? "[]"),
+        JSON.parse(device.adapterFiles.get("dismissedOccurrences") ?? "[]"),
         occurrenceId,
       ),
   };

@@ -240,10 +240,10 @@ describe("stored state", () => {
 
   it("keeps a dismissal whose second write was lost", async () => {
     await driver.startRinging();
-    const openJson = driver.device.userDefaults.get("openOccurrences");
+    const openJson = driver.device.adapterFiles.get("openOccurrences");
     await driver.dismissFirstOccurrence();
 
-    driver.device.userDefaults.set("openOccurrences", openJson);
+    driver.device.adapterFiles.set("openOccurrences", openJson);
     driver.launchApp();
 
     expect(await driver.listOpenOccurrences()).toEqual([]);
@@ -254,7 +254,7 @@ describe("stored state", () => {
     async (valueJson) => {
       await driver.startRinging();
 
-      driver.device.userDefaults.set("openOccurrences", valueJson);
+      driver.device.adapterFiles.set("openOccurrences", valueJson);
       driver.launchApp();
 
       expect(await driver.listOpenOccurrences()).toHaveLength(1);
