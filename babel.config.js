@@ -1,5 +1,7 @@
 const { inlineRequiresPlugin } = require("metro-transform-plugins");
 
+const { devDependencies } = require("./package.json");
+
 /**
  * Metro evaluates a module when its import is first used. This preset makes Jest do the same in
  * the files that rely on it. Elsewhere it would only slow the tests.
@@ -22,7 +24,11 @@ const inlineRequiresPreset = {
 module.exports = (api) => ({
   presets: [
     ...(api.env("test") ? [inlineRequiresPreset] : []),
-    "module:@react-native/babel-preset",
+    [
+      "module:@react-native/babel-preset",
+      // Without the version, Babel copies its newer helpers into every module that uses them.
+      { enableBabelRuntime: devDependencies["@babel/runtime"] },
+    ],
   ],
   plugins: [
     // Metro does not tree-shake. This plugin imports each Paper component from its own file.

@@ -1,9 +1,9 @@
-import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+import { DefaultTheme } from "react-native-paper";
 
 import { hues } from "./palette";
 
 export const lightColors = {
-  ...MD3LightTheme.colors,
+  ...DefaultTheme.colors,
   primary: "#1E3178",
   onPrimary: "#FFFFFF",
   primaryContainer: hues.amber.face as string,
@@ -54,7 +54,7 @@ export const lightColors = {
 };
 
 export const darkColors: typeof lightColors = {
-  ...MD3DarkTheme.colors,
+  ...DefaultTheme.colors,
   primary: hues.amber.face,
   onPrimary: hues.amber.onFace,
   primaryContainer: hues.amber.face,

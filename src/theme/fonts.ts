@@ -1,4 +1,4 @@
-import { configureFonts, MD3LightTheme } from "react-native-paper";
+import { configureFonts, DefaultTheme } from "react-native-paper";
 
 /**
  * Each name is both the file name, which Android uses, and the PostScript name, which iOS uses.
@@ -22,7 +22,7 @@ function getFontFamily(variant: string): string {
 
 export const fonts = configureFonts({
   config: Object.fromEntries(
-    Object.keys(MD3LightTheme.fonts).map((variant) => [
+    Object.keys(DefaultTheme.fonts).map((variant) => [
       variant,
       {
         fontFamily: getFontFamily(variant),

@@ -1,9 +1,5 @@
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  useTheme,
-} from "react-native-paper";
+// Paper's Babel plugin has no path for `MD3LightTheme` or `MD3DarkTheme`, so either bundles every component.
+import { DefaultTheme, type MD3Theme, useTheme } from "react-native-paper";
 
 import { darkColors, lightColors } from "./colors";
 import { fonts } from "./fonts";
@@ -16,9 +12,11 @@ export interface AppTheme extends MD3Theme {
 /** Paper multiplies this value to get each component's corner radius. */
 const ROUNDNESS = 3;
 
+const baseTheme = { ...DefaultTheme, roundness: ROUNDNESS, fonts };
+
 export const appThemes: Record<"light" | "dark", AppTheme> = {
-  light: { ...MD3LightTheme, roundness: ROUNDNESS, fonts, colors: lightColors },
-  dark: { ...MD3DarkTheme, roundness: ROUNDNESS, fonts, colors: darkColors },
+  light: { ...baseTheme, colors: lightColors },
+  dark: { ...baseTheme, dark: true, mode: "adaptive", colors: darkColors },
 };
 
 export function useAppTheme(): AppTheme {
