@@ -2,6 +2,12 @@ import { i18n } from "../i18n";
 import { MINUTE_MS } from "./durations";
 import { getEpochDay, getWeekday, type TimeOfDay } from "./localTime";
 
+const WEEKDAY_NAMES = {
+  short: i18n.t("time.weekdaysShort", { returnObjects: true }),
+  long: i18n.t("time.weekdays", { returnObjects: true }),
+};
+const MONTH_NAMES = i18n.t("time.monthsShort", { returnObjects: true });
+
 export function padTwoDigits(value: number): string {
   return String(value).padStart(2, "0");
 }
@@ -37,9 +43,7 @@ export function getWeekdayName(
   weekday: number,
   length: "short" | "long",
 ): string {
-  return i18n.t(length === "short" ? "time.weekdaysShort" : "time.weekdays", {
-    returnObjects: true,
-  })[weekday];
+  return WEEKDAY_NAMES[length][weekday];
 }
 
 /** Returns text such as "Mon 11 Jan". */
@@ -48,9 +52,7 @@ export function formatLocalDate(localMs: number): string {
   return i18n.t("time.date", {
     weekday: getWeekdayName(getWeekday(getEpochDay(localMs)), "short"),
     day: date.getUTCDate(),
-    month: i18n.t("time.monthsShort", { returnObjects: true })[
-      date.getUTCMonth()
-    ],
+    month: MONTH_NAMES[date.getUTCMonth()],
   });
 }
 
