@@ -22,6 +22,8 @@ module.exports = {
   ],
   // The first whole-app test transforms React Native on a cold cache.
   testTimeout: 600_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: "100%",
   collectCoverageFrom: ["src/**/*.{ts,tsx}", "!src/**/*.d.ts"],
   coverageReporters: ["text-summary", "lcov"],
 };
