@@ -25,5 +25,8 @@ module.exports = {
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: "100%",
   collectCoverageFrom: ["src/**/*.{ts,tsx}", "!src/**/*.d.ts"],
+  coverageThreshold: {
+    global: { statements: 90, branches: 90, functions: 90, lines: 90 },
+  },
   coverageReporters: ["text-summary", "lcov"],
 };
