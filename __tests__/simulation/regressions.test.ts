@@ -52,6 +52,21 @@ describe("on Android", () => {
 describe("on iOS", () => {
   const options = { platformName: "ios" } as const;
 
+  it("the sound returns 3 s after a clock jump that interrupts an alert restart", async () => {
+    const { phone } = await runSteps(options, [
+      CREATE_DAILY_ALARM,
+      ["killApp"],
+      WAIT_FOR_RING,
+      ["wait", 10_000],
+      ["openApp"],
+      ["wait", 100],
+      ["moveClock", 5 * MINUTE_MS],
+      ["wait", 3000],
+    ]);
+
+    expect(phone.device.isAudible()).toBe(true);
+  });
+
   it("the header follows when a clock change makes the system forget a dismissal", async () => {
     const run = runSteps(options, [
       CREATE_DAILY_ALARM,

@@ -28,6 +28,11 @@ export class SoundMonitor {
     this.lastMute = { uptimeMs, nowMs };
   }
 
+  /** A forward jump can fire a refire and a watchdog together, which starts a new alert restart. */
+  recordForwardClockJump() {
+    this.silenceStartUptimeMs = this.simulation.phone.uptimeMs;
+  }
+
   /** Returns the exception that allows a wrong sound, or null if the sound is right. */
   checkSound(): ExceptionName | null {
     const { phone, model } = this.simulation;

@@ -226,6 +226,8 @@ export const SYSTEM_STEPS: Record<string, StepDefinition> = {
       phone.nowMs = nowMs;
       if (model.isIos && jumpMs < 0) {
         model.silenceException = "iosTimeChange";
+      } else if (model.isIos) {
+        simulation.soundMonitor.recordForwardClockJump();
       }
       return notifyTimeChange(simulation);
     },
