@@ -21,7 +21,7 @@ import {
 } from "../../../../../src/features/challenge/challenges/blockBlast/pieces";
 import { listSeeds } from "../../../../../test/challenges/playTurns";
 
-const { createState, applyAction, getProgress, isLost } = blockBlastRules;
+const { createState, applyAction, isLost } = blockBlastRules;
 
 /** Builds a grid from its top rows. "#" is a block. */
 function buildGrid(rows: string[]): BlockGrid {
