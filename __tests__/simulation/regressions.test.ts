@@ -47,6 +47,18 @@ describe("on Android", () => {
 
     expect(simulation.getActiveSession()).toMatchObject({ kind: "test" });
   });
+
+  it("a ring that a launch schedules behind another opens its session without a change event", async () => {
+    const run = runSteps(options, [
+      CREATE_DAILY_ALARM,
+      ["setEventDelivery", "lost"],
+      ["interruptCommand", [["killAfterCalls", 2], CREATE_DAILY_ALARM]],
+      WAIT_FOR_RING,
+      ["openApp"],
+    ]);
+
+    await expect(run).resolves.toBeDefined();
+  });
 });
 
 describe("on iOS", () => {

@@ -85,6 +85,10 @@ export function createAndroidAlarms(options: AndroidAlarmsOptions): {
       createNativeSchedule(entries, firstEpochDay),
     );
     sentScheduleJson = scheduleJson;
+    // A new entry can be due at once, and `status.ring` describes only the first open occurrence.
+    if (status.ring !== null) {
+      notifyListeners();
+    }
     return status;
   }
 
