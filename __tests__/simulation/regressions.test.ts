@@ -48,13 +48,21 @@ describe("on Android", () => {
     expect(simulation.getActiveSession()).toMatchObject({ kind: "test" });
   });
 
-  it("a ring that a launch schedules behind another opens its session without a change event", async () => {
+  it("a ring that a launch schedules behind another does not wait for its change event", async () => {
     const run = runSteps(options, [
-      CREATE_DAILY_ALARM,
-      ["setEventDelivery", "lost"],
-      ["interruptCommand", [["killAfterCalls", 2], CREATE_DAILY_ALARM]],
-      WAIT_FOR_RING,
-      ["openApp"],
+      ["createAlarm", {}],
+      ["createAlarm", { hour: 0, repeatDays: EVERY_DAY }],
+      ["solveAndWait", ["killed"]],
+      ["completeChallenge"],
+      [
+        "interruptCommand",
+        [
+          ["killAfterCalls", 2],
+          ["createAlarm", { hour: 0 }],
+        ],
+      ],
+      ["setEventDelivery", "late"],
+      ["solveAndWait", ["killed"]],
     ]);
 
     await expect(run).resolves.toBeDefined();
@@ -74,6 +82,27 @@ describe("on iOS", () => {
       ["wait", 100],
       ["moveClock", 5 * MINUTE_MS],
       ["wait", 3000],
+    ]);
+
+    expect(phone.device.isAudible()).toBe(true);
+  });
+
+  it("an unstored Stop in repeated time mutes for at most 30 s on the clock", async () => {
+    const { phone } = await runSteps(options, [
+      CREATE_DAILY_ALARM,
+      ["solveAndWait", ["killed"]],
+      [
+        "interruptCommand",
+        [
+          ["failStorage", ["write", 4]],
+          ["editAlarm", [0, {}]],
+        ],
+      ],
+      ["delayIosStop"],
+      ["moveClock", -5000],
+      ["interruptCommand", [["killAfterCalls", 0], ["pressStop"]]],
+      ["openApp"],
+      ["wait", 4000],
     ]);
 
     expect(phone.device.isAudible()).toBe(true);

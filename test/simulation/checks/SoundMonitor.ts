@@ -18,14 +18,20 @@ export class SoundMonitor {
   private isInSilence = false;
   /** Whether the current silence interrupted a sound. */
   private wasAudible = false;
-  private lastMute = { uptimeMs: -Infinity, nowMs: -Infinity };
+  private lastMuteUptimeMs = -Infinity;
+  /** The clock times of the last mute, and of earlier ones that a clock change put after it. */
+  private muteTimesMs: number[] = [];
 
   constructor(private readonly simulation: Simulation) {}
 
   /** Records a Stop or an input, which allows 30 s of silence. */
   recordMute() {
     const { uptimeMs, nowMs } = this.simulation.phone;
-    this.lastMute = { uptimeMs, nowMs };
+    this.lastMuteUptimeMs = uptimeMs;
+    this.muteTimesMs = [
+      nowMs,
+      ...this.muteTimesMs.filter((muteMs) => muteMs > nowMs),
+    ];
   }
 
   /** A forward jump can fire a refire and a watchdog together, which starts a new alert restart. */
@@ -56,7 +62,7 @@ export class SoundMonitor {
       this.wasAudible = false;
       return null;
     }
-    if (phone.uptimeMs - this.lastMute.uptimeMs < MAX_SILENCE_MS) {
+    if (phone.uptimeMs - this.lastMuteUptimeMs < MAX_SILENCE_MS) {
       return null;
     }
     if (this.getMuteRemainderOnClockMs() > 0) {
@@ -98,17 +104,18 @@ export class SoundMonitor {
       return Infinity;
     }
     const deadlinesMs = [
-      this.lastMute.uptimeMs + MAX_SILENCE_MS,
+      this.lastMuteUptimeMs + MAX_SILENCE_MS,
       phone.uptimeMs + this.getMuteRemainderOnClockMs(),
       this.getRestartDeadlineMs(),
     ].filter((deadlineMs) => deadlineMs > phone.uptimeMs);
     return Math.min(...deadlinesMs) - phone.uptimeMs;
   }
 
-  /** A clock that was set back passes through the last mute again. */
+  /** A clock that was set back passes through a mute again. */
   private getMuteRemainderOnClockMs(): number {
-    const elapsedMs = this.simulation.phone.nowMs - this.lastMute.nowMs;
-    return elapsedMs < 0 ? 0 : MAX_SILENCE_MS - elapsedMs;
+    const { nowMs } = this.simulation.phone;
+    const startedTimesMs = this.muteTimesMs.filter((muteMs) => muteMs <= nowMs);
+    return Math.max(...startedTimesMs) + MAX_SILENCE_MS - nowMs;
   }
 
   private getRestartDeadlineMs(): number {
