@@ -79,7 +79,7 @@ export const ringingSequence: SceneSequence = {
       name: "challenge-run-fallback-offer",
       openScene: async (page) => {
         await tapButtons(page, "I'm awake");
-        await getButton(page, "Clear history").waitFor();
+        await getButton(page, "Add alarm").waitFor();
         await clickPanelControl(page, "Advance to next alarm");
         await tapButtons(page, "Solve to turn off");
         await page.getByRole("progressbar").waitFor();
