@@ -136,6 +136,15 @@ describe("the Paywall", () => {
     expect(screen.queryByText(BUY_LABEL)).toBeNull();
   });
 
+  it("offers Buy again when a pending payment is declined", async () => {
+    const { billing } = await openPaywall("pending");
+    await pressControl(BUY_LABEL);
+
+    await act(async () => billing.setOwned(false));
+
+    expect(screen.getByText(BUY_LABEL)).toBeVisible();
+  });
+
   it("returns only after Practice when a pending payment completes during it", async () => {
     const { billing } = await openPaywall("pending");
     await pressControl(BUY_LABEL);

@@ -1,3 +1,4 @@
+import { armedAlarmsAtom } from "../../src/atoms/systemAtoms";
 import { buildAlarm, buildDraft, EVERY_DAY } from "../../test/builders";
 import { createTestPhone } from "../../test/createTestPhone";
 import { launchRinging, launchServices } from "../../test/launchServices";
@@ -233,4 +234,15 @@ describe("Shuffle", () => {
 
     expect(app.phone.alarmSound.ringtoneFile).toBe(ringtoneFile);
   });
+});
+
+it("counts an alarm as armed when listDeliveryChecks rejects", async () => {
+  const phone = createTestPhone({ alarms: [buildAlarm()] });
+  jest
+    .spyOn(phone.systemAlarms, "listDeliveryChecks")
+    .mockRejectedValue(new Error("Injected failure"));
+
+  const { store } = await launchServices(phone);
+
+  expect(store.get(armedAlarmsAtom)).toHaveLength(1);
 });

@@ -262,3 +262,19 @@ describe("stored state", () => {
     },
   );
 });
+
+it("accepts a schedule and reports the error when writeWidgetSnapshot rejects", async () => {
+  const error = new Error("Injected failure");
+  driver.beforeNativeCall = (methodName) => {
+    if (methodName === "writeWidgetSnapshot") {
+      throw error;
+    }
+  };
+
+  const idsByAlarmId = await driver.systemAlarms.replaceSchedule([
+    buildLocalTimeEntry(),
+  ]);
+
+  expect(idsByAlarmId["alarm-a"]).not.toHaveLength(0);
+  expect(driver.reportedErrors).toContain(error);
+});
